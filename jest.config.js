@@ -1,0 +1,54 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+];
+
+const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+/** Pure TypeScript (`*.test.ts`) runs once, without React Native. */
+const unitProject = {
+  displayName: 'unit',
+  testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+  },
+  moduleNameMapper: {
+    ...ALIASES,
+    '^@react-native-async-storage/async-storage$':
+      '@react-native-async-storage/async-storage/jest/async-storage-mock',
+    '^expo-crypto$': 'node:crypto',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
+};
+
+/** Screens and native services (`*.test.tsx`) run on both phone presets. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/emptyModule.ts',
+      // The file that Metro resolves through the package's `react-native` field.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      ...ALIASES,
+    },
+  };
+}
+
+module.exports = {
+  projects: [unitProject, createPlatformProject('ios'), createPlatformProject('android')],
+  testTimeout: 120_000,
+};
