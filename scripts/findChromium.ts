@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+/** Returns the path in `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
+export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error(
+      `PATH has no ${EXECUTABLE_NAMES.join(' or ')}. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
