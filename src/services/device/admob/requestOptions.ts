@@ -1,0 +1,3 @@
+import type { RequestOptions } from 'react-native-google-mobile-ads';
+
+export const REQUEST_OPTIONS: RequestOptions = { requestNonPersonalizedAdsOnly: true };
