@@ -74,7 +74,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    ignores: ['src/ui/theme/**', 'src/storage/settingsSchema.ts', ...TEST_FILES],
+    ignores: ['src/ui/theme/**', ...TEST_FILES],
     rules: {
       'no-restricted-syntax': [
         'error',
