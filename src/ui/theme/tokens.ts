@@ -10,7 +10,8 @@ export const NEUTRAL_COLORS = {
     textMuted: '#56665F',
     error: '#A31D1D',
     errorContainer: '#FDE8E6',
-    cardBorder: 'transparent',
+    outline: '#B4C1BA',
+    cardBorder: '#FFFFFF',
     inverse: '#12261F',
     onInverse: '#FFFFFF',
     onBrand: '#FFFFFF',
@@ -27,6 +28,7 @@ export const NEUTRAL_COLORS = {
     textMuted: '#9AABA3',
     error: '#F99191',
     errorContainer: '#421C1C',
+    outline: '#4C5F58',
     cardBorder: '#2B3A35',
     inverse: '#E4EDE8',
     onInverse: '#151F1C',
@@ -142,3 +144,5 @@ export const FONT_FAMILIES = {
   bold: 'Inter-Bold',
   mono: 'IBMPlexMono-SemiBold',
 } as const;
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
