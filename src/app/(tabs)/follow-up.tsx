@@ -1,0 +1,1 @@
+export { IndividualListScreen as default } from '@/features/followUp/list/IndividualListScreen';

@@ -1,0 +1,1 @@
+export { EditIndividualScreen as default } from '@/features/followUp/individualForm/EditIndividualScreen';

@@ -1,0 +1,1 @@
+export { IndividualScreen as default } from '@/features/followUp/detail/IndividualScreen';

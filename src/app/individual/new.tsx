@@ -1,0 +1,1 @@
+export { AddIndividualScreen as default } from '@/features/followUp/individualForm/AddIndividualScreen';

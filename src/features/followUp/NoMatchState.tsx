@@ -1,0 +1,16 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/ui/EmptyState';
+
+export function NoMatchState({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('followUp.noMatchTitle')}
+      body={t('followUp.noMatchBody', { query: query.trim() })}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/ui/ListGroup';
+import { ActionRow, RadioRow } from '@/ui/ListRow';
+
+import { useSortedHistories } from '../useSortedHistories';
+import { IndividualOption, isSelected, type SelectionProps } from './IndividualOption';
+
+/** More rows would push the date and the preview out of view. */
+const MAX_ROW_COUNT = 3;
+
+/** The most recent individuals and the selected one. A longer list is reached through search. */
+export function IndividualShortlist({
+  onOpenSearch,
+  ...selectionProps
+}: SelectionProps & { onOpenSearch: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const histories = useSortedHistories();
+  const { selection, onSelect } = selectionProps;
+  const needsSearch = histories.length > MAX_ROW_COUNT;
+
+  const shortlist = needsSearch ? histories.slice(0, MAX_ROW_COUNT - 1) : [...histories];
+  const selectedHistory = histories.find((history) => isSelected(history, selection));
+  if (selectedHistory && !shortlist.includes(selectedHistory)) {
+    shortlist.pop();
+    shortlist.unshift(selectedHistory);
+  }
+
+  return (
+    <ListGroup isOutlined>
+      {shortlist.map((history) => (
+        <IndividualOption key={history.individual.id} history={history} {...selectionProps} />
+      ))}
+      {needsSearch && (
+        <ActionRow
+          icon={Search}
+          title={t('save.findIndividual', { total: histories.length })}
+          onPress={onOpenSearch}
+        />
+      )}
+      <RadioRow
+        icon={UserPlus}
+        title={t('save.newIndividual')}
+        titleColor="primary"
+        isChecked={selection === 'new'}
+        onPress={() => onSelect('new')}
+      />
+    </ListGroup>
+  );
+}
