@@ -16,6 +16,6 @@ export interface FileExportService {
   shareFile(file: ExportFile): Promise<void>;
   /** Opens the file picker. Resolves to null on cancellation. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes every file that the other methods left behind. Never rejects. */
+  /** Deletes every temporary file, as each export also does before it starts. Never rejects. */
   deleteTemporaryFiles(): Promise<void>;
 }

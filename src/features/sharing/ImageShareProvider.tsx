@@ -49,7 +49,6 @@ function ImageCapture({
 
   const captureAndShare = useEffectEvent(async () => {
     try {
-      await fileExport.deleteTemporaryFiles();
       // The first frame mounts the native views, and the second draws them.
       await waitForFrame();
       await waitForFrame();

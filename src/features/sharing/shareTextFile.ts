@@ -13,7 +13,6 @@ export async function shareTextFile(
   text: string,
 ): Promise<void> {
   const { extension, mimeType } = FILE_TYPES[kind];
-  await fileExport.deleteTemporaryFiles();
   await fileExport.shareFile({
     kind: 'text',
     name: `glomera-${kind}-${getToday()}.${extension}`,
