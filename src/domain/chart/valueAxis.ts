@@ -19,7 +19,8 @@ const STAGE_STEP = 15;
 const STAGE_MARGIN = 8;
 /** Above this eGFR the stage boundaries are too close together to serve as ticks. */
 const MAX_STAGE_TICK_RANGE = 180;
-const TARGET_TICK_COUNT = 4;
+/** Rounding enlarges a step by less than 2.5 times, so 5 intervals leave at least two ticks. */
+const MAX_INTERVAL_COUNT = 5;
 
 /** The smallest of 1, 2, 5 or 10 times a power of ten that is at least `minStep`. */
 function findRoundStep(minStep: number): number {
@@ -27,7 +28,8 @@ function findRoundStep(minStep: number): number {
   return magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
 }
 
-function createTicks({ min, max }: Range, step: number): number[] {
+function createRoundTicks({ min, max }: Range): number[] {
+  const step = findRoundStep((max - min) / MAX_INTERVAL_COUNT);
   const firstIndex = Math.ceil(min / step);
   const tickCount = Math.floor(max / step) - firstIndex + 1;
   return Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step);
@@ -51,7 +53,7 @@ function createEgfrAxis(data: Range): ValueAxis {
   const boundaries = [...EGFR.bands.map((band) => band.min), EGFR.gaugeMax, EGFR.plausibleMax];
   const ticks =
     max > MAX_STAGE_TICK_RANGE
-      ? createTicks(range, findRoundStep((max - min) / TARGET_TICK_COUNT))
+      ? createRoundTicks(range)
       : boundaries.filter((boundary) => boundary >= min && boundary <= max);
   return { range, ticks, stageBands: createStageBands(range) };
 }
@@ -62,6 +64,5 @@ export function createValueAxis(quantity: Quantity, values: readonly number[]): 
 
   const margin = Math.max((data.max - data.min) / 4, quantity.gaugeMax / 15);
   const range = { min: Math.max(0, data.min - margin), max: data.max + margin };
-  const step = findRoundStep((range.max - range.min) / (TARGET_TICK_COUNT + 1));
-  return { range, ticks: createTicks(range, step), stageBands: [] };
+  return { range, ticks: createRoundTicks(range), stageBands: [] };
 }
