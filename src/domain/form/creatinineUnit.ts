@@ -1,14 +1,26 @@
-import { CREATININE_UNITS, type CreatinineUnit } from '../types';
+import { CREATININE_RANGES, isInRange } from '../limits';
+import type { CreatinineUnit } from '../types';
+import { convertCreatinineToMgDl } from '../units';
 import type { FormatDecimal } from './decimal';
 import { createEmptyInputs, formatCreatinineText, setFormText, type FormState } from './formState';
 import { parseCreatinine } from './parseFields';
 
-/** Whether the typed digits are valid in both units, which is the case from 9 to 20. */
+function getCreatinineMgDl({ exactValues, texts, creatinineUnit }: FormState): number | null {
+  return exactValues.creatinineMgDl ?? parseCreatinine(texts.creatinine, creatinineUnit).value;
+}
+
+/**
+ * Whether the typed number is valid in both units, which is the case from 9 to 20. Tests the exact
+ * value, because the text is rounded after a toggle.
+ */
 export function isCreatinineUnitAmbiguous(form: FormState): boolean {
-  return (
-    form.creatinineUnit === form.creatinineEnteredUnit &&
-    CREATININE_UNITS.every((unit) => parseCreatinine(form.texts.creatinine, unit).value !== null)
-  );
+  const creatinineMgDl = getCreatinineMgDl(form);
+  const unit = form.creatinineEnteredUnit;
+  if (creatinineMgDl === null || form.creatinineUnit !== unit) return false;
+  return isInRange(creatinineMgDl, {
+    min: convertCreatinineToMgDl(CREATININE_RANGES['µmol/L'].min, unit),
+    max: convertCreatinineToMgDl(CREATININE_RANGES['mg/dL'].max, unit),
+  });
 }
 
 /**
@@ -22,9 +34,7 @@ export function setCreatinineUnit(
 ): FormState {
   if (unit === form.creatinineUnit) return form;
 
-  const creatinineMgDl =
-    form.exactValues.creatinineMgDl ??
-    parseCreatinine(form.texts.creatinine, form.creatinineUnit).value;
+  const creatinineMgDl = getCreatinineMgDl(form);
   if (creatinineMgDl === null || isCreatinineUnitAmbiguous(form)) {
     return setFormText({ ...form, creatinineUnit: unit }, 'creatinine', form.texts.creatinine);
   }
