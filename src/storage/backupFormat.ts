@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
 import { calculateResults } from '@/domain/calculation';
+import { countMeasurements } from '@/domain/followUp/history';
 import { RefusalError } from '@/domain/followUp/refusal';
-import { MAX_BACKUP_MEGABYTES } from '@/domain/limits';
+import { MAX_BACKUP_MEGABYTES, MAX_MEASUREMENTS } from '@/domain/limits';
 import type { IndividualHistory } from '@/domain/types';
 
 import { historySchema } from './historySchema';
@@ -27,6 +28,9 @@ export async function serializeBackup(
   histories: readonly IndividualHistory[],
   onProgress?: ProgressListener,
 ): Promise<string> {
+  if (countMeasurements(histories) > MAX_MEASUREMENTS)
+    throw new RefusalError({ reason: 'totalLimit' });
+
   const createdAt = new Date().toISOString();
   const prefix = `{"format":"${BACKUP_FORMAT}","schemaVersion":${SCHEMA_VERSION},"createdAt":"${createdAt}","individuals":[\n`;
   const separator = ',\n';

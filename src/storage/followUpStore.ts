@@ -130,7 +130,8 @@ export function createFollowUpStore(): StoreApi<FollowUpState> {
 
       deleteIndividual: (individualId) =>
         enqueueChange(async () => {
-          await deleteValue(getHistoryKey(individualId));
+          // `getHistory` refuses an unreadable value, whose deletion has its own confirmation.
+          await deleteValue(getHistoryKey(getHistory(individualId).individual.id));
           const histories = new Map(get().histories);
           histories.delete(individualId);
           set({ histories });
