@@ -20,6 +20,8 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // React Native has no default styles to reset.
+  corePlugins: { preflight: false },
   theme: {
     // These replace Tailwind's scales, so a class with a value outside the tokens has no effect.
     colors: {

@@ -16,8 +16,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
-  /** The visible text, where it is shorter than the accessibility label. */
-  text?: string;
+  /** The visible text, where it is shorter than the accessibility label. Null shows only the icon. */
+  text?: string | null;
   onPress: () => void;
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
@@ -44,14 +44,16 @@ export function Button({
         style={{ opacity: isDisabled ? 0.45 : 1 }}
       >
         {icon && <Icon icon={icon} color={color} />}
-        <Text
-          size={isSmall ? 'body' : 'rowTitle'}
-          font="semibold"
-          color={color}
-          className="shrink text-center"
-        >
-          {text}
-        </Text>
+        {text !== null && (
+          <Text
+            size={isSmall ? 'body' : 'rowTitle'}
+            font="semibold"
+            color={color}
+            className="shrink text-center"
+          >
+            {text}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

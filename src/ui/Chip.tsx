@@ -28,11 +28,11 @@ export function Chip({ label, isSelected, onPress, isDisabled = false }: ChipPro
       className="max-w-full justify-center py-1"
     >
       <View
-        className={`rounded-full px-3 py-2 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
+        className={`rounded-full px-3 py-2.5 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
         style={{ opacity: isDisabled ? 0.4 : 1 }}
       >
         <Text
-          size="caption"
+          size="label"
           font="semibold"
           color={isSelected ? 'onPrimary' : 'textMuted'}
           className="text-center"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { playSelectionHaptic } from './haptics';
+import { useHasLargeText } from './layout/useWindowSpace';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,6 +33,7 @@ export function SegmentedControl<Value extends string>({
   className = '',
 }: SegmentedControlProps<Value>): ReactElement {
   const { segmentClass, selectedColor, size } = VARIANTS[variant];
+  const wrapClass = useHasLargeText() ? 'flex-wrap' : 'flex-nowrap';
 
   function selectValue(value: Value): void {
     playSelectionHaptic();
@@ -42,7 +44,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row flex-wrap content-stretch rounded-input bg-surface-muted px-0.5 ${className}`}
+      className={`flex-row content-stretch rounded-input bg-surface-muted px-0.5 ${wrapClass} ${className}`}
       style={{ opacity: isDisabled ? 0.6 : 1 }}
     >
       {values.map((value) => {
@@ -58,7 +60,7 @@ export function SegmentedControl<Value extends string>({
             className="grow px-0.5 py-1"
           >
             <View
-              className={`grow items-center justify-center rounded-chip px-2 ${isSelected ? segmentClass : 'bg-transparent'}`}
+              className={`grow items-center justify-center rounded-chip px-1 ${isSelected ? segmentClass : 'bg-transparent'}`}
             >
               <Text size={size} font="semibold" color={isSelected ? selectedColor : 'textMuted'}>
                 {getLabel(value)}

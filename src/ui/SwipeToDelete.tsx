@@ -24,6 +24,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
   const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
+  const isRevealed = revealedItemId === itemId;
 
   useEffect(() => swipeable.current?.reset(), [itemId]);
 
@@ -35,7 +36,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   // The empty container reserves the width. The button exists only while it can be seen.
   const renderAction = (): ReactElement => (
     <View className="w-24 pl-2">
-      {revealedItemId === itemId && (
+      {isRevealed && (
         <Touchable
           label={t('common.delete')}
           onPress={handleDelete}
@@ -64,7 +65,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
       onSwipeableClose={() => setRevealedItemId(null)}
     >
-      {children}
+      <View pointerEvents={isRevealed ? 'none' : 'auto'}>{children}</View>
     </ReanimatedSwipeable>
   );
 }

@@ -26,6 +26,7 @@ import { useFormatter } from '@/i18n/formatter';
 import { useSetting } from '@/storage/stores';
 import { Button, IconButton } from '@/ui/Button';
 import { navigateBack } from '@/ui/layout/Header';
+import { useHasWindowWidth } from '@/ui/layout/useWindowSpace';
 import { showToast } from '@/ui/overlay/Toast';
 
 import { CalculatorLayout } from './CalculatorLayout';
@@ -34,6 +35,9 @@ import { IndividualContextRow } from './IndividualContextRow';
 import { ResultImage } from './result/ResultImage';
 import { getResultsKey } from './result/useAnnounceResults';
 import { useAfterTypingPause } from './useAfterTypingPause';
+
+/** Below this window width, Share shows only its icon. */
+const MIN_SHARE_TEXT_WIDTH = 385;
 
 interface CalculatorProps {
   moduleId: ModuleId;
@@ -46,6 +50,7 @@ export function Calculator({ moduleId, history }: CalculatorProps): ReactElement
   const { formatDecimal } = useFormatter();
   const trackEvent = useTrackEvent();
   const shareImage = useShareImage();
+  const hasShareTextSpace = useHasWindowWidth(MIN_SHARE_TEXT_WIDTH);
   const unitSystem = useSetting('unitSystem');
   const defaultCreatinineUnit = useSetting('creatinineUnit');
 
@@ -93,16 +98,17 @@ export function Calculator({ moduleId, history }: CalculatorProps): ReactElement
   }
 
   const footer = (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="flex-row gap-2.5">
       <Button
         label={t('calculator.saveToIndividual')}
         icon={BookmarkPlus}
         isDisabled={!evaluation.isComplete}
-        className="grow basis-40"
+        className="flex-1"
         onPress={() => setIsSaveSheetOpen(true)}
       />
       <Button
         label={t('common.share')}
+        text={hasShareTextSpace ? undefined : null}
         icon={Share}
         variant="tonal"
         isDisabled={!evaluation.isComplete}

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Evaluation } from '@/domain/form/evaluateForm';
 import type { FormState, NumericField } from '@/domain/form/formState';
@@ -9,7 +9,6 @@ import { EQUATIONS } from '@/domain/modules';
 import { EGFR } from '@/domain/quantities';
 import type { ModuleId } from '@/domain/types';
 import { IconButton } from '@/ui/Button';
-import { useIsKeyboardVisible } from '@/ui/form/useKeyboard';
 import { StackHeader } from '@/ui/layout/Header';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/layout/Screen';
 import { Message } from '@/ui/Message';
@@ -23,12 +22,8 @@ import { InfoSheet } from './info/InfoSheet';
 import { BodySummary } from './result/BodySummary';
 import { ResultPanel } from './result/ResultPanel';
 import { useAnnounceResults } from './result/useAnnounceResults';
+import { useResultLayout } from './result/useResultLayout';
 import { useAfterTypingPause } from './useAfterTypingPause';
-
-/** A window this short, as in split screen, has as little room as one above a keyboard. */
-const MAX_COMPACT_HEIGHT = 480;
-/** Below this window height, divided by the font scale, the full result scrolls with the form. */
-const MIN_PINNED_HEIGHT = 700;
 
 interface CalculatorLayoutProps {
   moduleId: ModuleId;
@@ -58,9 +53,7 @@ export function CalculatorLayout({
   footer,
 }: CalculatorLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsKeyboardVisible() || height < MAX_COMPACT_HEIGHT;
-  const isResultPinned = isCompact || height / fontScale >= MIN_PINNED_HEIGHT;
+  const { density, isPinned: isResultPinned } = useResultLayout();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const [typingField, setTypingField] = useState<NumericField | null>(null);
 
@@ -73,7 +66,7 @@ export function CalculatorLayout({
 
   const quantity = moduleId === 'all' ? EGFR : EQUATIONS[moduleId].quantity;
   const resultPanel = (
-    <ResultPanel moduleId={moduleId} evaluation={{ ...evaluation, errors }} isCompact={isCompact} />
+    <ResultPanel moduleId={moduleId} evaluation={{ ...evaluation, errors }} density={density} />
   );
 
   return (
@@ -93,7 +86,7 @@ export function CalculatorLayout({
         }
       />
       {isResultPinned && (
-        <View className={`z-10 px-screen-margin ${isCompact ? 'pb-1' : 'pb-2.5 pt-1'}`}>
+        <View className={`z-10 px-screen-margin ${density === 'compact' ? 'pb-1' : 'pb-2.5 pt-1'}`}>
           {resultPanel}
         </View>
       )}
@@ -111,7 +104,10 @@ export function CalculatorLayout({
           editing={editing}
         />
         {moduleId === 'all' && <BodySummary inputs={evaluation.inputs} />}
-        <View className="px-1">
+        <View className="gap-2 px-1">
+          {moduleId === 'all' && density !== 'full' && (
+            <Message>{t('calculator.allQualifiers')}</Message>
+          )}
           <Message>{t(`calculator.notes.${quantity.id}`)}</Message>
         </View>
       </ScreenScrollView>

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useDescribeFailure } from '@/i18n/describeFailure';
 import { playSaveHaptic } from '@/ui/haptics';
+import { showToast } from '@/ui/overlay/Toast';
 
 interface Submission {
   /** Ignores calls while `write` runs and after it has succeeded, so a double tap writes once. */
@@ -14,6 +15,15 @@ export function useSubmit(): Submission {
   const isLocked = useRef(false);
   const [failureText, setFailureText] = useState<string | null>(null);
 
+  // The user can leave the form while a write runs, and must still learn that it failed.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   const submit: Submission['submit'] = async (write, onSuccess) => {
     if (isLocked.current) return;
     isLocked.current = true;
@@ -25,7 +35,9 @@ export function useSubmit(): Submission {
       },
       (error: unknown) => {
         isLocked.current = false;
-        setFailureText(describeFailure(error, 'write'));
+        const text = describeFailure(error, 'write');
+        if (isMounted.current) setFailureText(text);
+        else showToast(text, { isError: true });
       },
     );
   };

@@ -31,7 +31,9 @@ export function FormScrollView({
     focusedField.current?.measureLayout(content.current, (_left, top, _width, fieldHeight) => {
       const { offset, height } = viewport.current;
       const minOffset = top + fieldHeight + REVEAL_MARGIN - height;
-      const targetOffset = Math.min(Math.max(offset, minOffset), top);
+      // A viewport shorter than the field shows the input rather than its label.
+      const maxOffset = top + Math.max(0, fieldHeight - height);
+      const targetOffset = Math.min(Math.max(offset, minOffset), maxOffset);
       if (targetOffset !== offset) scrollView.current?.scrollTo({ y: targetOffset });
     });
   }, []);

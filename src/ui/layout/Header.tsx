@@ -7,6 +7,8 @@ import { View } from 'react-native';
 import { IconButton } from '../Button';
 import { CONSTRAINED_FONT_SCALE, Text } from '../Text';
 
+const LONG_TITLE_LENGTH = 28;
+
 /** A screen that a link opened may have nothing below it. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -27,7 +29,7 @@ export function StackHeader({ title, subtitle, actions }: HeaderProps): ReactEle
       <View className="flex-1">
         <Text
           role="heading"
-          size="header"
+          size={title.length > LONG_TITLE_LENGTH ? 'body' : 'header'}
           font="bold"
           maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
         >

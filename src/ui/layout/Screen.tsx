@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { FormScrollView } from '../form/FormScrollView';
 import { KeyboardToolbar } from '../form/KeyboardToolbar';
 import { useBottomInset, useIsKeyboardVisible } from '../form/useKeyboard';
-import { SIZES, SPACING } from '../theme/tokens';
 
 /** Centers the content at a readable width on tablets. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -36,11 +34,4 @@ export function ScreenFooter({ children }: { children?: ReactNode }): ReactEleme
       )}
     </View>
   );
-}
-
-/** The width between a screen's margins, known without waiting for a layout pass. */
-export function useContentWidth(): number {
-  const { left, right } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  return Math.min(width - left - right, SIZES.contentMaxWidth) - 2 * SPACING.screenMargin;
 }

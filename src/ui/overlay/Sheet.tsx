@@ -11,6 +11,7 @@ import {
   useCallback,
   useEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -30,7 +31,7 @@ const TOP_CLEARANCE = 44;
 const DRAG_THRESHOLD: [number, number] = [-20, 20];
 const ANIMATION = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
 
-/** Closes the sheet, then runs `onClosed`. */
+/** Closes the sheet, then runs `onClosed`: at once, if the user has already closed it. */
 type CloseSheet = (onClosed?: () => void) => void;
 
 const CloseSheetContext = createContext<CloseSheet | null>(null);
@@ -39,6 +40,13 @@ export function useCloseSheet(): CloseSheet {
   const closeSheet = use(CloseSheetContext);
   if (!closeSheet) throw new Error('useCloseSheet requires a Sheet.');
   return closeSheet;
+}
+
+const IsSheetOpeningContext = createContext(false);
+
+/** True during the opening animation, when a field is still off screen and must not take focus. */
+export function useIsSheetOpening(): boolean {
+  return use(IsSheetOpeningContext);
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -90,17 +98,21 @@ interface SheetProps {
 export function Sheet({ onDismiss, children }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   const pendingCallback = useRef<() => void>(undefined);
+  const isDismissed = useRef(false);
+  const [isOpening, setIsOpening] = useState(true);
   const { top } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const bottomInset = useBottomInset();
   const animationConfigs = useBottomSheetTimingConfigs(ANIMATION);
 
   const closeSheet = useCallback<CloseSheet>((onClosed) => {
+    if (isDismissed.current) return onClosed?.();
     pendingCallback.current ??= onClosed;
     modal.current?.dismiss();
   }, []);
 
   function handleDismiss(): void {
+    isDismissed.current = true;
     onDismiss();
     pendingCallback.current?.();
   }
@@ -127,6 +139,7 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactElement {
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (frame.width - SIZES.contentMaxWidth) / 2) }}
+      onChange={() => setIsOpening(false)}
       onDismiss={handleDismiss}
     >
       <BottomSheetView>
@@ -134,7 +147,9 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactElement {
           onAccessibilityEscape={() => closeSheet()}
           style={{ maxHeight: frame.height - top - TOP_CLEARANCE, paddingBottom: bottomInset }}
         >
-          <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+          <CloseSheetContext value={closeSheet}>
+            <IsSheetOpeningContext value={isOpening}>{children}</IsSheetOpeningContext>
+          </CloseSheetContext>
         </View>
       </BottomSheetView>
     </BottomSheetModal>

@@ -59,8 +59,8 @@ export function SheetPage({ title, onBack, footer, children }: SheetPageProps): 
   return (
     <>
       <SheetHeader title={title} onBack={onBack} />
-      <FormScrollView className="gap-card-gap px-screen-margin pb-3">{children}</FormScrollView>
-      <View className="gap-2 px-screen-margin pb-3">{footer}</View>
+      <FormScrollView className="gap-card-gap px-screen-margin pb-1.5">{children}</FormScrollView>
+      <View className="gap-2 px-screen-margin pb-3 pt-2">{footer}</View>
     </>
   );
 }

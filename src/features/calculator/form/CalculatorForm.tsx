@@ -19,6 +19,7 @@ import { useFormatter } from '@/i18n/formatter';
 import { Card } from '@/ui/Card';
 import { SexField } from '@/ui/form/SexField';
 import { TextField, type TextFieldProps } from '@/ui/form/TextField';
+import { useHasWindowWidth } from '@/ui/layout/useWindowSpace';
 import { WrapColumn, WrapRow } from '@/ui/layout/WrapRow';
 import { Divider } from '@/ui/ListGroup';
 import { SwitchRow } from '@/ui/ListRow';
@@ -26,6 +27,8 @@ import { Message } from '@/ui/Message';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { describeTextInput } from './describeTextInput';
+
+const MIN_AGE_BESIDE_SEX_WIDTH = 355;
 
 export interface CalculatorFormHandle {
   focusInput: (key: TextKey) => void;
@@ -64,6 +67,7 @@ export function CalculatorForm({
   const { formatDecimal } = useFormatter();
   const textInputs = useRef<Partial<Record<TextKey, TextInput | null>>>({});
   const { fields, hasRaceToggle } = getModuleDefinition(moduleId);
+  const isAgeBesideSex = useHasWindowWidth(MIN_AGE_BESIDE_SEX_WIDTH);
   const firstBlankKey = findFirstBlankKey(form, fields);
 
   const focusInput = (key: TextKey): void => textInputs.current[key]?.focus();
@@ -106,6 +110,11 @@ export function CalculatorForm({
     );
   }
 
+  const ageInput = renderInput('age', { readOnly: editing?.isAgeLocked });
+  const ageError = !editing?.isAgeLocked && renderError('ageYears');
+  const sexField = (
+    <SexField sex={form.sex} onSelect={selectSex} isDisabled={editing !== undefined} />
+  );
   const unitToggle = (
     <SegmentedControl
       label={t('fields.creatinineUnit')}
@@ -123,15 +132,21 @@ export function CalculatorForm({
         {editing?.dateField}
         {fields.includes('ageYears') && (
           <View className="gap-2">
-            <WrapRow>
-              <WrapColumn minWidth={116}>
-                {renderInput('age', { readOnly: editing?.isAgeLocked })}
-              </WrapColumn>
-              <WrapColumn minWidth={160}>
-                <SexField sex={form.sex} onSelect={selectSex} isDisabled={editing !== undefined} />
-              </WrapColumn>
-            </WrapRow>
-            {!editing?.isAgeLocked && renderError('ageYears')}
+            {isAgeBesideSex ? (
+              <>
+                <View className="flex-row items-end gap-3">
+                  <View className="flex-[4]">{ageInput}</View>
+                  <View className="flex-[5.6]">{sexField}</View>
+                </View>
+                {ageError}
+              </>
+            ) : (
+              <>
+                {ageInput}
+                {ageError}
+                {sexField}
+              </>
+            )}
             {editing?.ageNote}
           </View>
         )}

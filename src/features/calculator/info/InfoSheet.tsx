@@ -60,11 +60,7 @@ export function InfoSheet({
     <Sheet onDismiss={onDismiss}>
       <SheetPage
         title={t(`modules.${moduleId}.shortName`)}
-        footer={
-          <View className="pt-2">
-            <Message>{t('disclaimer.short')}</Message>
-          </View>
-        }
+        footer={<Message>{t('disclaimer.short')}</Message>}
       >
         <Text color="textMuted">{t(`modules.${moduleId}.summary`)}</Text>
         {equationIds.map((equationId) => (

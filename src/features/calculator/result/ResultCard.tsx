@@ -15,6 +15,7 @@ import { useTheme } from '@/ui/theme/ThemeProvider';
 
 import { BandScale } from './BandScale';
 import { describeMissingResult, describeResult } from './describeResult';
+import type { ResultDensity } from './useResultLayout';
 
 function getValueSize(characterCount: number, isCompact: boolean): TextSize {
   if (!isCompact) return characterCount <= 3 ? 'resultValue' : 'title';
@@ -25,10 +26,10 @@ function getValueSize(characterCount: number, isCompact: boolean): TextSize {
 interface ResultCardProps {
   equationId: EquationId;
   evaluation: Evaluation;
-  isCompact: boolean;
+  density: ResultDensity;
 }
 
-export function ResultCard({ equationId, evaluation, isCompact }: ResultCardProps): ReactElement {
+export function ResultCard({ equationId, evaluation, density }: ResultCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors, getStageColors } = useTheme();
@@ -40,6 +41,7 @@ export function ResultCard({ equationId, evaluation, isCompact }: ResultCardProp
     : { fill: colors.textMuted, text: colors.text };
   const description = result && describeResult(result, t, formatter);
   const valueText = result ? formatter.formatResult(result) : NO_VALUE;
+  const isCompact = density !== 'full';
   const textProps = { maxFontSizeMultiplier: isCompact ? CONSTRAINED_FONT_SCALE : undefined };
 
   return (
@@ -47,7 +49,7 @@ export function ResultCard({ equationId, evaluation, isCompact }: ResultCardProp
       testID="result"
       accessible
       isLarge
-      className={isCompact ? 'px-3 py-2' : 'gap-3 px-card-padding pb-3 pt-card-padding'}
+      className={isCompact ? 'gap-1.5 px-3 py-2' : 'gap-3 px-card-padding pb-3 pt-card-padding'}
     >
       <View
         className={`flex-row items-center justify-center gap-x-4 gap-y-2 ${isCompact ? 'flex-nowrap' : 'flex-wrap'}`}
@@ -67,7 +69,7 @@ export function ResultCard({ equationId, evaluation, isCompact }: ResultCardProp
             {valueText}
           </Text>
         </RingGauge>
-        <WrapColumn minWidth={120}>
+        <WrapColumn minWidth={isCompact ? 0 : 120}>
           <Text size="label" color="textMuted" {...textProps}>
             {joinFacts(t(`quantities.${quantity.id}`), formatter.formatUnit(equationId))}
           </Text>
@@ -98,7 +100,7 @@ export function ResultCard({ equationId, evaluation, isCompact }: ResultCardProp
           )}
         </WrapColumn>
       </View>
-      {!isCompact && quantity.bands.length > 0 && (
+      {density !== 'compact' && quantity.bands.length > 0 && (
         <BandScale quantity={quantity} value={result?.value ?? null} />
       )}
     </Card>

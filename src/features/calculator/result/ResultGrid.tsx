@@ -74,7 +74,7 @@ function CompactTile({ equationId, evaluation }: TileProps): ReactElement {
   const { getStageColors } = useTheme();
   const result = evaluation.results.find(({ module }) => module === equationId);
   return (
-    <View testID={`result-${equationId}`} accessible className="w-1/2 px-1.5 py-0.5">
+    <View testID={`result-${equationId}`} accessible className="w-1/2 py-0.5 pl-1">
       <Text size="label" font="semibold" allowFontScaling={false}>
         {t(`modules.${equationId}.shortName`)}
       </Text>
@@ -100,8 +100,15 @@ function CompactTile({ equationId, evaluation }: TileProps): ReactElement {
         {result && describeResult(result, t, formatter).caution && (
           <Icon icon={TriangleAlert} size={14} color="error" />
         )}
-        <Text size="label" color="textMuted" allowFontScaling={false}>
-          {formatter.formatUnit(equationId)}
+        <Text
+          size="label"
+          color="textMuted"
+          allowFontScaling={false}
+          className={result ? '' : 'flex-1'}
+        >
+          {result
+            ? formatter.formatUnit(equationId)
+            : describeMissingResult(equationId, evaluation, 'result.cardNeeds', { t, formatter })}
         </Text>
       </View>
     </View>
@@ -117,7 +124,7 @@ interface ResultGridProps {
 export function ResultGrid({ equationIds, evaluation, isCompact }: ResultGridProps): ReactElement {
   if (isCompact) {
     return (
-      <Card className="flex-row flex-wrap p-1.5">
+      <Card className="flex-row flex-wrap py-1.5 pl-2 pr-0.5">
         {equationIds.map((equationId) => (
           <CompactTile key={equationId} equationId={equationId} evaluation={evaluation} />
         ))}

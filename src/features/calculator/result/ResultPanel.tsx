@@ -6,25 +6,26 @@ import type { ModuleId } from '@/domain/types';
 
 import { ResultCard } from './ResultCard';
 import { ResultGrid } from './ResultGrid';
+import type { ResultDensity } from './useResultLayout';
 
 interface ResultPanelProps {
   moduleId: ModuleId;
   evaluation: Evaluation;
-  isCompact?: boolean;
+  density?: ResultDensity;
 }
 
 export function ResultPanel({
   moduleId,
   evaluation,
-  isCompact = false,
+  density = 'full',
 }: ResultPanelProps): ReactElement {
   return moduleId === 'all' ? (
     <ResultGrid
       equationIds={getModuleDefinition(moduleId).equationIds}
       evaluation={evaluation}
-      isCompact={isCompact}
+      isCompact={density !== 'full'}
     />
   ) : (
-    <ResultCard equationId={moduleId} evaluation={evaluation} isCompact={isCompact} />
+    <ResultCard equationId={moduleId} evaluation={evaluation} density={density} />
   );
 }

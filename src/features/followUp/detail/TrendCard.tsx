@@ -13,6 +13,7 @@ import { StageBadge } from '@/ui/StageBadge';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { ImplausibleCaution } from '../ImplausibleCaution';
 import { TrendGraph } from './TrendGraph';
 
 const CARD_BORDER_WIDTH = 1;
@@ -48,12 +49,7 @@ function Headline({ series }: { series: Series | null }): ReactElement {
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <View
-      accessible
-      aria-label={`${value} ${label}`}
-      role="group"
-      className="grow rounded-input bg-surface-muted px-3 py-2"
-    >
+    <View accessible aria-label={`${value} ${label}`} role="group" className="items-end">
       <Text size="number" font="mono">
         {value}
       </Text>
@@ -64,29 +60,38 @@ function Statistic({ value, label }: { value: string; label: string }): ReactEle
   );
 }
 
-function Trend({ series, width }: { series: Series; width: number }): ReactElement {
+/** `showsLastValue` is false when the headline already shows it. */
+function TrendStatistics({
+  series,
+  showsLastValue,
+}: {
+  series: Series;
+  showsLastValue: boolean;
+}): ReactElement {
   const { t } = useTranslation();
-  const { formatSigned, formatUnit } = useFormatter();
+  const { formatResult, formatSigned, formatUnit } = useFormatter();
   const { decimals } = EQUATIONS[series.equationId].quantity;
   const change = calculateChange(series);
   const slope = calculateSlopePerYear(series);
   return (
-    <>
-      <View className="flex-row flex-wrap gap-2">
-        {change !== null && (
-          <Statistic value={formatSigned(change, decimals)} label={t('trend.change')} />
+    <View className="flex-row flex-wrap items-end justify-end gap-x-4 pb-1">
+      <View accessible className="grow">
+        {showsLastValue && (
+          <Text size="number" font="mono">
+            {formatResult(series.lastPoint.result)}
+          </Text>
         )}
-        {slope !== null && (
-          <Statistic value={formatSigned(slope, Math.max(1, decimals))} label={t('trend.slope')} />
-        )}
-      </View>
-      <View>
         <Text size="label" color="textMuted">
           {formatUnit(series.equationId)}
         </Text>
-        <TrendGraph series={series} width={width} />
       </View>
-    </>
+      {change !== null && (
+        <Statistic value={formatSigned(change, decimals)} label={t('trend.change')} />
+      )}
+      {slope !== null && (
+        <Statistic value={formatSigned(slope, Math.max(1, decimals))} label={t('trend.slope')} />
+      )}
+    </View>
   );
 }
 
@@ -120,9 +125,16 @@ export function TrendCard({
   return (
     <Card isLarge className="gap-2.5 p-card-padding">
       <Headline series={headlineSeries} />
+      {headlineSeries && <ImplausibleCaution results={[headlineSeries.lastPoint.result]} />}
       {selector}
       {graphedSeries && graphedSeries.points.length > 1 ? (
-        <Trend series={graphedSeries} width={graphWidth} />
+        <View>
+          <TrendStatistics
+            series={graphedSeries}
+            showsLastValue={graphedSeries !== headlineSeries}
+          />
+          <TrendGraph series={graphedSeries} width={graphWidth} />
+        </View>
       ) : (
         <Placeholder text={t(graphedSeries ? 'trend.singlePoint' : 'individual.emptyBody')} />
       )}

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { getToday } from '@/domain/dates';
 import {
@@ -13,6 +13,7 @@ import { SexField } from '@/ui/form/SexField';
 import { TextField } from '@/ui/form/TextField';
 import { WrapColumn, WrapRow } from '@/ui/layout/WrapRow';
 import { Message } from '@/ui/Message';
+import { useIsSheetOpening } from '@/ui/overlay/Sheet';
 
 interface IndividualFieldsProps {
   form: IndividualForm;
@@ -24,6 +25,14 @@ interface IndividualFieldsProps {
 /** Label, sex and birth year, shared by the full form and the save sheet. */
 export function IndividualFields({ form, errors, onChange }: IndividualFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const labelInput = useRef<TextInput>(null);
+  const [wasLabelBlank] = useState(form.label === '');
+  const shouldFocusLabel = !useIsSheetOpening() && wasLabelBlank;
+
+  useEffect(() => {
+    if (shouldFocusLabel) labelInput.current?.focus();
+  }, [shouldFocusLabel]);
+
   return (
     <>
       <View className="gap-2">
@@ -33,7 +42,7 @@ export function IndividualFields({ form, errors, onChange }: IndividualFieldsPro
           value={form.label}
           onChangeText={(label) => onChange({ ...form, label })}
           isInvalid={errors?.label}
-          autoFocus={form.label === ''}
+          ref={labelInput}
           autoCapitalize="words"
           enterKeyHint="done"
         />
@@ -43,7 +52,7 @@ export function IndividualFields({ form, errors, onChange }: IndividualFieldsPro
       </View>
       <View className="gap-2">
         <WrapRow>
-          <WrapColumn minWidth={164}>
+          <WrapColumn minWidth={160}>
             <SexField sex={form.sex} onSelect={(sex) => onChange({ ...form, sex })} />
           </WrapColumn>
           <WrapColumn minWidth={108}>

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { groupIntoSeries } from '@/domain/followUp/series';
 import type { IndividualHistory } from '@/domain/types';
 import { joinFacts, NO_VALUE, useFormatter } from '@/i18n/formatter';
 import { Card } from '@/ui/Card';
+import { useHasWindowWidth } from '@/ui/layout/useWindowSpace';
 import { StageBadge } from '@/ui/StageBadge';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { Text } from '@/ui/Text';
@@ -17,7 +18,7 @@ import { describeRecordCount } from '../describeIndividual';
 import { useDeletion } from '../useDeletion';
 import { Sparkline } from './Sparkline';
 
-/** Below this window width, divided by the font scale, the text needs the sparkline's space. */
+/** Below this window width the text needs the sparkline's space. */
 const MIN_SPARKLINE_WIDTH = 350;
 
 export const IndividualRow = memo(function IndividualRow({
@@ -28,7 +29,7 @@ export const IndividualRow = memo(function IndividualRow({
   const { t } = useTranslation();
   const { formatDate, formatEquationName, formatResult, formatResultWithUnit } = useFormatter();
   const { colors, getStageColors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const hasSparklineSpace = useHasWindowWidth(MIN_SPARKLINE_WIDTH);
   const { confirmAndDeleteIndividual } = useDeletion();
   const { individual, measurements } = history;
   const { latestStagedSeries: series, latestSeries } = useMemo(
@@ -71,7 +72,7 @@ export const IndividualRow = memo(function IndividualRow({
                 </Text>
               )}
             </View>
-            {series && series.points.length > 1 && width / fontScale >= MIN_SPARKLINE_WIDTH && (
+            {series && series.points.length > 1 && hasSparklineSpace && (
               <Sparkline series={series} />
             )}
             <View className="min-w-11 items-center">

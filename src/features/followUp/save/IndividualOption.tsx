@@ -18,12 +18,18 @@ export function isSelected({ individual }: IndividualHistory, selection: Selecti
   return selection !== 'new' && selection?.individualId === individual.id;
 }
 
-/** The record count tells apart individuals whose labels repeat. */
+interface IndividualOptionProps extends SelectionProps {
+  history: IndividualHistory;
+  /** The count tells apart individuals whose labels repeat. */
+  showsRecordCount?: boolean;
+}
+
 export function IndividualOption({
   history,
+  showsRecordCount = false,
   selection,
   onSelect,
-}: SelectionProps & { history: IndividualHistory }): ReactElement {
+}: IndividualOptionProps): ReactElement {
   const { t } = useTranslation();
   const { individual, measurements } = history;
   return (
@@ -32,7 +38,7 @@ export function IndividualOption({
       title={individual.label}
       subtitle={joinFacts(
         describeIndividual(individual, t),
-        describeRecordCount(measurements.length, t),
+        showsRecordCount && describeRecordCount(measurements.length, t),
       )}
       isChecked={isSelected(history, selection)}
       onPress={() => onSelect({ individualId: individual.id })}

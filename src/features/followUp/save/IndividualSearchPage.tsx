@@ -31,7 +31,9 @@ export function IndividualSearchPage({
           data={matches}
           scrollResetKey={query}
           keyExtractor={({ individual }) => individual.id}
-          renderItem={({ item }) => <IndividualOption history={item} {...selectionProps} />}
+          renderItem={({ item }) => (
+            <IndividualOption history={item} showsRecordCount {...selectionProps} />
+          )}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={<NoMatchState query={query} />}
         />

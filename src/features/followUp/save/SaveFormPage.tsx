@@ -12,6 +12,8 @@ import { useFollowUpStore } from '@/storage/stores';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/form/DateField';
 import { TextField } from '@/ui/form/TextField';
+import { useIsKeyboardVisible } from '@/ui/form/useKeyboard';
+import { useHasLargeText } from '@/ui/layout/useWindowSpace';
 import { Message } from '@/ui/Message';
 import { useCloseSheet } from '@/ui/overlay/Sheet';
 import { SheetPage } from '@/ui/overlay/SheetPage';
@@ -71,6 +73,10 @@ export function SaveFormPage({
   const closeSheet = useCloseSheet();
   const trackEvent = useTrackEvent();
   const addMeasurement = useFollowUpStore((state) => state.addMeasurement);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasLargeText = useHasLargeText();
+  // Where there is room, the preview stays beside Save, so that it is seen before confirming.
+  const isPreviewPinned = !isKeyboardVisible && !hasLargeText;
   const { submit, failureText } = useSubmit();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
 
@@ -104,8 +110,17 @@ export function SaveFormPage({
   }
 
   const isDisabled = selection === null || !isAgeValid;
+  const preview = isAgeValid && (
+    <SavePreview
+      moduleId={request.moduleId}
+      enteredInputs={request.inputs}
+      resolvedInputs={resolvedInputs}
+      isAgeFromBirthYear={ageField === null}
+    />
+  );
   const footer = (
     <>
+      {isPreviewPinned && preview}
       {errorText !== null && <Message kind="error">{errorText}</Message>}
       <Button
         label={t('common.save')}
@@ -140,14 +155,7 @@ export function SaveFormPage({
       )}
       <DateField date={date} onPress={() => onOpenPage('calendar')} />
       <AgeOnDateField form={form} />
-      {isAgeValid && (
-        <SavePreview
-          moduleId={request.moduleId}
-          enteredInputs={request.inputs}
-          resolvedInputs={resolvedInputs}
-          isAgeFromBirthYear={ageField === null}
-        />
-      )}
+      {!isPreviewPinned && preview}
     </SheetPage>
   );
 }

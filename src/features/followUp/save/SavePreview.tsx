@@ -9,6 +9,7 @@ import { useFormatter } from '@/i18n/formatter';
 import { WrapColumn } from '@/ui/layout/WrapRow';
 import { Text } from '@/ui/Text';
 
+import { ImplausibleCaution } from '../ImplausibleCaution';
 import { ResultValue } from '../ResultValue';
 
 interface SavePreviewProps {
@@ -28,6 +29,7 @@ export function SavePreview({
   const { t } = useTranslation();
   const { formatEquationName } = useFormatter();
   const { ageYears: age, sex } = resolvedInputs;
+  const results = calculateResults(moduleId, resolvedInputs);
   const reasons: string[] = [];
   if (enteredInputs.ageYears !== null && enteredInputs.ageYears !== age) {
     reasons.push(t(isAgeFromBirthYear ? 'save.ageFromBirthYear' : 'save.ageAdjusted', { age }));
@@ -41,7 +43,7 @@ export function SavePreview({
       accessible
       className="gap-1 rounded-input bg-surface-muted px-3.5 py-2.5"
     >
-      {calculateResults(moduleId, resolvedInputs).map((result, index) => (
+      {results.map((result, index) => (
         <View key={result.module} className="flex-row flex-wrap items-center gap-x-3">
           <WrapColumn minWidth={120}>
             {index === 0 && (
@@ -56,6 +58,7 @@ export function SavePreview({
           <ResultValue result={result} />
         </View>
       ))}
+      <ImplausibleCaution results={results} />
       {reasons.map((reason) => (
         <Text key={reason} size="caption" font="semibold" color="primary">
           {reason}
