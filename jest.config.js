@@ -40,7 +40,10 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.ts',
-      // The file that Metro resolves through the package's `react-native` field.
+      // The files that Metro resolves through each package's `react-native` field.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       ...ALIASES,
