@@ -21,6 +21,13 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      testMatch: 'screens.ts',
+      workers: 1,
+      timeout: 900_000,
+    },
   ],
   webServer: {
     command: `npm run preview:build && serve --single --no-request-logging --no-clipboard --listen tcp://127.0.0.1:${PORT} dev/dist`,

@@ -3,7 +3,6 @@ import { useTheme } from '@/ui/theme/ThemeProvider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-
 export function PlaceholderBanner(): ReactElement {
   const { colors } = useTheme();
   return (

@@ -1,7 +1,6 @@
 import type { FileExportService, PickedFile } from '@/services/fileExport';
 import { captureRef } from 'react-native-view-shot';
 
-
 function downloadFile(url: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
 }

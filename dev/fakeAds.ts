@@ -1,7 +1,6 @@
 import type { AdsService } from '@/services/ads';
 import { createElement, Fragment } from 'react';
 
-
 import { PlaceholderBanner } from './PlaceholderBanner';
 
 export const FAKE_ADS_BEHAVIORS = ['complete', 'dismiss', 'fail', 'hang'] as const;

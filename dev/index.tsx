@@ -1,10 +1,11 @@
 import { Root } from '@/Root';
 import { createDeviceFileExport } from '@/services/device/deviceFileExport';
+import './preview.css';
+
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-
 
 import { createBrowserFileExport } from './browserFileExport';
 import { createFakeAds, FAKE_ADS_BEHAVIORS } from './fakeAds';

@@ -1,4 +1,3 @@
-
 import { LOCAL_DATE_FORMAT } from '@/domain/dates';
 import { calculateMeasurement } from '@/domain/followUp/measurements';
 import { createEmptyInputs } from '@/domain/form/formState';

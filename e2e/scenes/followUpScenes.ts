@@ -2,9 +2,9 @@ import { calculateMeasurement } from '@/domain/followUp/measurements';
 import { createEmptyInputs } from '@/domain/form/formState';
 import type { IndividualHistory, Inputs, ModuleId } from '@/domain/types';
 
+import { SAMPLE_HISTORIES, type Scene } from './scene';
 import { createSampleHistories } from '../../dev/sampleData';
 import { TODAY, type App } from '../support/App';
-import { SAMPLE_HISTORIES, type Scene } from './scene';
 
 const LONG_LABEL = 'Maximiliane Wolkenstein-Rodeneggerhausen';
 

@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type { Language } from '@/i18n/languages';
 
-import { App } from '../support/App';
 import { CALCULATOR_SCENES } from './calculatorScenes';
 import { FOLLOW_UP_SCENES } from './followUpScenes';
 import { SAVE_SCENES } from './saveScenes';
 import type { Scene } from './scene';
 import { SETTINGS_SCENES } from './settingsScenes';
+import { App } from '../support/App';
 
 export const SCENES = [
   ...CALCULATOR_SCENES,

@@ -1,5 +1,5 @@
-import type { App } from '../support/App';
 import { FEMALE_50, SAMPLE_HISTORIES, type Scene } from './scene';
+import type { App } from '../support/App';
 
 async function openSaveSheet(app: App) {
   await app.enterValues(FEMALE_50);

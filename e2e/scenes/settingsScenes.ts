@@ -1,7 +1,7 @@
 import { ACCENT_NAMES, getAccentHex } from '@/ui/theme/theme';
 
-import type { App } from '../support/App';
 import { FEMALE_50, SAMPLE_HISTORIES, type Scene } from './scene';
+import type { App } from '../support/App';
 
 const BACKUP_TEXT = JSON.stringify({
   format: 'glomera-backup',

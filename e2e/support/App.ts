@@ -86,6 +86,8 @@ export class App {
   }
 
   async swipeLeft(row: Locator) {
+    await row.waitFor();
+    await this.waitForAnimations();
     const box = (await row.boundingBox())!;
     await this.page.mouse.move(box.x + box.width - 40, box.y + box.height / 2);
     await this.page.mouse.down();

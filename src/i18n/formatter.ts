@@ -6,8 +6,7 @@ import 'moment/locale/fr';
 import 'moment/locale/it';
 import 'moment/locale/pt';
 import 'moment/locale/tr';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
 import type { FormatDecimal } from '@/domain/form/decimal';
 import { EQUATIONS } from '@/domain/modules';
@@ -88,9 +87,12 @@ export function createFormatter(language: string, t: TFunction): Formatter {
   };
 }
 
+export const FormatterContext = createContext<Formatter | null>(null);
+
 export function useFormatter(): Formatter {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormatter(i18n.language, t), [i18n.language, t]);
+  const formatter = use(FormatterContext);
+  if (!formatter) throw new Error('useFormatter requires a FormatterContext provider.');
+  return formatter;
 }
 
 /** Uses a no-break space, so that a line never ends between a value and its unit. */

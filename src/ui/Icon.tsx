@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from './theme/theme';
@@ -12,14 +12,18 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside an icon carries its meaning. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} strokeWidth={size > 32 ? 1.6 : 2} />
     </View>
   );
-}
+});
 
 export function IconTile({
   icon,

@@ -1,11 +1,19 @@
 import { useFonts } from 'expo-font';
 import { getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { createI18n } from '@/i18n/createI18n';
+import { createFormatter, FormatterContext } from '@/i18n/formatter';
 import { matchLanguage } from '@/i18n/languages';
 import { ServicesContext, type Services } from '@/services/context';
 import { createStores, StoresContext, useSetting } from '@/storage/stores';
@@ -15,6 +23,10 @@ import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 function PreferenceProviders({ children }: { children: ReactNode }): ReactElement {
   const language = useSetting('language');
   const [i18n] = useState(() => createI18n(language));
+  const formatter = useMemo(
+    () => createFormatter(language, i18n.getFixedT(language)),
+    [i18n, language],
+  );
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
@@ -23,9 +35,11 @@ function PreferenceProviders({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider preference={useSetting('theme')} accentHex={useSetting('accent')}>
-        {children}
-      </ThemeProvider>
+      <FormatterContext value={formatter}>
+        <ThemeProvider preference={useSetting('theme')} accentHex={useSetting('accent')}>
+          {children}
+        </ThemeProvider>
+      </FormatterContext>
     </I18nextProvider>
   );
 }

@@ -7,7 +7,7 @@ import FlashMessage, {
   showMessage,
   type MessageOptions,
 } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useBottomInset } from '../form/useKeyboard';
 import { Icon } from '../Icon';
@@ -19,6 +19,8 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_CLEARANCE = 84;
+const ENTRANCE = FadeInDown.duration(DURATIONS_MS.layout);
+const CONTENT_STYLE = { maxWidth: '100%' } as const;
 
 interface ToastOptions {
   isError?: boolean;
@@ -63,20 +65,16 @@ function ToastFrame({ message }: { message: MessageOptions }): ReactElement {
       className="items-center px-screen-margin"
       style={{ paddingBottom: useBottomInset() + BOTTOM_CLEARANCE }}
     >
-      {message.renderCustomContent?.(message)}
+      <Animated.View entering={ENTRANCE} style={CONTENT_STYLE}>
+        {message.renderCustomContent?.(message)}
+      </Animated.View>
     </View>
   );
 }
 
+/** The library's fade-out would erase a toast that arrives during it, so the frame animates itself. */
 export function ToastHost(): ReactElement {
-  return (
-    <FlashMessage
-      position="bottom"
-      animated={!useReducedMotion()}
-      animationDuration={DURATIONS_MS.layout}
-      MessageComponent={ToastFrame}
-    />
-  );
+  return <FlashMessage position="bottom" animated={false} MessageComponent={ToastFrame} />;
 }
 
 export function showToast(text: string, options: ToastOptions = {}): void {

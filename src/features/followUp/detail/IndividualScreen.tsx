@@ -23,6 +23,7 @@ import { VirtualList } from '@/ui/VirtualList';
 
 import { describeIndividual, describeRecordCount } from '../describeIndividual';
 import { HistoryLoader } from '../HistoryLoader';
+import { useDeletion } from '../useDeletion';
 import { IndividualMenuPage } from './IndividualMenuPage';
 import { MeasurementRow } from './MeasurementRow';
 import { SeriesSelector } from './SeriesSelector';
@@ -32,6 +33,7 @@ import { TrendCard } from './TrendCard';
 function IndividualDetail({ history }: { history: IndividualHistory }): ReactElement {
   const { t } = useTranslation();
   const contentWidth = useContentWidth();
+  const { deleteMeasurementWithUndo } = useDeletion();
   const { individual, measurements } = history;
   const { allSeries, latestSeries, latestStagedSeries } = useMemo(
     () => groupIntoSeries(measurements),
@@ -101,7 +103,11 @@ function IndividualDetail({ history }: { history: IndividualHistory }): ReactEle
         data={newestFirst}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <MeasurementRow measurement={item} preferredEquationId={series?.equationId} />
+          <MeasurementRow
+            measurement={item}
+            onDelete={deleteMeasurementWithUndo}
+            preferredEquationId={series?.equationId}
+          />
         )}
         ListHeaderComponent={listHeader}
       />

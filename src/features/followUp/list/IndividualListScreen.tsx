@@ -18,6 +18,7 @@ import { VirtualList } from '@/ui/VirtualList';
 
 import { FollowUpLoader } from '../FollowUpLoader';
 import { NoMatchState } from '../NoMatchState';
+import { useDeletion } from '../useDeletion';
 import { useSortedHistories } from '../useSortedHistories';
 import { IndividualRow } from './IndividualRow';
 
@@ -28,6 +29,7 @@ function openAddForm(): void {
 function SearchableList(): ReactElement {
   const { t } = useTranslation();
   const histories = useSortedHistories();
+  const { confirmAndDeleteIndividual } = useDeletion();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterByLabel(histories, query), [histories, query]);
   return (
@@ -39,7 +41,9 @@ function SearchableList(): ReactElement {
         data={matches}
         scrollResetKey={query}
         keyExtractor={({ individual }) => individual.id}
-        renderItem={({ item }) => <IndividualRow history={item} />}
+        renderItem={({ item }) => (
+          <IndividualRow history={item} onDelete={confirmAndDeleteIndividual} />
+        )}
         ListHeaderComponent={
           <View className="gap-2 px-screen-margin pt-2">
             <UnreadableIndividualsNotice />

@@ -1,5 +1,6 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -12,19 +13,26 @@ import { Touchable } from './Touchable';
 
 const VISIBLE_OVERFLOW = { overflow: 'visible' } as const;
 
-interface SwipeToDeleteProps {
+interface DeletableRowProps {
   /** Closes the row when a list recycles it for another item. */
   itemId: string;
+  label: string;
+  onPress: () => void;
   onDelete: () => void;
   children: ReactNode;
 }
 
-/** A swipe only reveals the button; it never deletes. */
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+/** A swipe only reveals the Delete button. Screen readers get the same action in their menu. */
+export function DeletableRow({
+  itemId,
+  label,
+  onPress,
+  onDelete,
+  children,
+}: DeletableRowProps): ReactElement {
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
-  const isRevealed = revealedItemId === itemId;
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
 
   useEffect(() => swipeable.current?.reset(), [itemId]);
 
@@ -62,10 +70,17 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       overshootRight={false}
       containerStyle={VISIBLE_OVERFLOW}
       renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
-      onSwipeableClose={() => setRevealedItemId(null)}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
     >
-      <View pointerEvents={isRevealed ? 'none' : 'auto'}>{children}</View>
+      <Touchable
+        label={label}
+        onPress={isRevealed ? undefined : onPress}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={onDelete}
+      >
+        {children}
+      </Touchable>
     </ReanimatedSwipeable>
   );
 }
