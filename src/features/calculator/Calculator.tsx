@@ -30,8 +30,8 @@ import { useHasWindowWidth } from '@/ui/layout/useWindowSpace';
 import { showToast } from '@/ui/overlay/Toast';
 
 import { CalculatorLayout } from './CalculatorLayout';
+import { ChangeEquationButton } from './ChangeEquationButton';
 import type { CalculatorFormHandle } from './form/CalculatorForm';
-import { IndividualContextRow } from './IndividualContextRow';
 import { ResultImage } from './result/ResultImage';
 import { getResultsKey } from './result/useAnnounceResults';
 import { useAfterTypingPause } from './useAfterTypingPause';
@@ -130,6 +130,12 @@ export function Calculator({ moduleId, history }: CalculatorProps): ReactElement
         evaluation={evaluation}
         onChange={setForm}
         formRef={formHandle}
+        header={
+          history && {
+            title: t(`modules.${moduleId}.shortName`),
+            subtitle: t('calculator.forIndividual', { label: history.individual.label }),
+          }
+        }
         headerAction={
           <IconButton
             label={t('calculator.clear')}
@@ -137,9 +143,7 @@ export function Calculator({ moduleId, history }: CalculatorProps): ReactElement
             onPress={() => restartForm(createInitialForm(form.creatinineUnit))}
           />
         }
-        aboveForm={
-          history && <IndividualContextRow label={history.individual.label} moduleId={moduleId} />
-        }
+        aboveForm={history && <ChangeEquationButton moduleId={moduleId} />}
         footer={footer}
       />
       {isSaveSheetOpen && (

@@ -95,7 +95,7 @@ export function ResultCard({ equationId, evaluation, density }: ResultCardProps)
             </>
           ) : (
             <Text size={isCompact ? 'body' : 'rowTitle'} font="semibold" {...textProps}>
-              {describeMissingResult(equationId, evaluation, 'result.needs', { t, formatter })}
+              {describeMissingResult(equationId, evaluation, 'card', { t, formatter })}
             </Text>
           )}
         </WrapColumn>

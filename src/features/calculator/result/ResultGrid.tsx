@@ -35,7 +35,7 @@ function ResultTile({ equationId, evaluation }: TileProps): ReactElement {
         hasRaceFactor && t('result.withoutRaceFactor'),
         quantity === CLEARANCE && t('result.cardClearance'),
       ]
-    : [describeMissingResult(equationId, evaluation, 'result.cardNeeds', { t, formatter })];
+    : [describeMissingResult(equationId, evaluation, 'tile', { t, formatter })];
 
   return (
     <Card
@@ -44,7 +44,7 @@ function ResultTile({ equationId, evaluation }: TileProps): ReactElement {
       stripeColor={result?.stage ? getStageColors(result.stage).fill : colors.border}
       className="grow py-2.5 pl-3 pr-2.5"
     >
-      <Text size="caption" font="semibold">
+      <Text size="label" font="semibold">
         {t(`modules.${equationId}.shortName`)}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-1">
@@ -108,7 +108,7 @@ function CompactTile({ equationId, evaluation }: TileProps): ReactElement {
         >
           {result
             ? formatter.formatUnit(equationId)
-            : describeMissingResult(equationId, evaluation, 'result.cardNeeds', { t, formatter })}
+            : describeMissingResult(equationId, evaluation, 'compactTile', { t, formatter })}
         </Text>
       </View>
     </View>

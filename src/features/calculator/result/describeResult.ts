@@ -59,11 +59,17 @@ export function describeResult(
   };
 }
 
-/** Why an equation has no result: its first invalid field, or else everything that is missing. */
+const MISSING_RESULT_WORDINGS = {
+  card: { key: 'result.needs', maxFieldCount: Infinity },
+  tile: { key: 'result.cardNeeds', maxFieldCount: Infinity },
+  compactTile: { key: 'result.cardNeeds', maxFieldCount: 1 },
+} as const;
+
+/** Why an equation has no result: its first invalid field, or else the fields that are missing. */
 export function describeMissingResult(
   equationId: EquationId,
   { inputs, errors }: { inputs: Inputs; errors: FieldErrors },
-  needsKey: 'result.needs' | 'result.cardNeeds',
+  wording: keyof typeof MISSING_RESULT_WORDINGS,
   { t, formatter }: { t: TFunction; formatter: Formatter },
 ): string {
   const missingFields = findMissingFields(equationId, inputs);
@@ -71,7 +77,8 @@ export function describeMissingResult(
     .filter((field) => field !== 'sex')
     .find((field) => field in errors);
   if (invalidField) return t(`checkField.${invalidField}`);
-  return t(needsKey, {
-    fields: formatter.formatList(missingFields.map((field) => t(`fieldNames.${field}`))),
-  });
+
+  const { key, maxFieldCount } = MISSING_RESULT_WORDINGS[wording];
+  const fieldNames = missingFields.slice(0, maxFieldCount).map((field) => t(`fieldNames.${field}`));
+  return t(key, { fields: formatter.formatList(fieldNames) });
 }
