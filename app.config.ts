@@ -70,7 +70,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     [
       'expo-splash-screen',

@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios', 'web'],
   // No `icon`: the dev server cannot serve a manifest asset from outside this directory.
   ios: { supportsTablet: ios?.supportsTablet },
+  extra: { router: { sitemap: false } },
   web: { output: 'single', favicon: '../assets/icon.png' },
 };
 

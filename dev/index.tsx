@@ -1,7 +1,5 @@
 import { Root } from '@/Root';
 import { createDeviceFileExport } from '@/services/device/deviceFileExport';
-import './preview.css';
-
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -11,6 +9,7 @@ import { createBrowserFileExport } from './browserFileExport';
 import { createFakeAds, FAKE_ADS_BEHAVIORS } from './fakeAds';
 import { createFakeAnalytics } from './fakeAnalytics';
 import { loadSampleData } from './loadSampleData';
+import './preview.css';
 
 const sampleSize = process.env.EXPO_PUBLIC_SAMPLE_DATA;
 const services = {
@@ -21,7 +20,7 @@ const services = {
   fileExport: Platform.OS === 'web' ? createBrowserFileExport() : createDeviceFileExport(),
 };
 
-// Lets browser tests and the debugger console inspect and steer the fakes.
+// Lets browser tests and the debugger console inspect and configure the fakes.
 Object.assign(globalThis, { devServices: services });
 
 function DevApp(): ReactElement | null {

@@ -6,3 +6,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone draws no focus outline, and the text field has its own. */
+input,
+textarea {
+  outline: none;
+}

@@ -113,7 +113,7 @@ it('graphs two points in date order after an earlier measurement is added', asyn
   const markers = getGraphMarkers();
   expect(markers).toHaveLength(2);
   expect(markers[0]!.x).toBeLessThan(markers[1]!.x);
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     /from 90 on 15 Jan 2026 to 69 on 10 Mar 2026/,
   );
 });

@@ -5,7 +5,7 @@ import { runExpo } from './runExpo';
 
 export type NativePlatform = 'android' | 'ios';
 
-export interface BundleSize {
+interface BundleSize {
   bytecodeBytes: number;
   assetBytes: number;
 }

@@ -6,7 +6,7 @@ function calculateResult(equationId: EquationId, inputs: Inputs): Result | null 
   const { calculate, quantity } = EQUATIONS[equationId];
   const value = calculate(inputs);
   if (value === null) return null;
-  const stage = quantity === EGFR ? (findBand(EGFR, value)?.tone ?? null) : null;
+  const stage = quantity === EGFR ? (findBand(EGFR, value)?.colorStage ?? null) : null;
   return { module: equationId, value, unit: quantity.unit, stage };
 }
 

@@ -68,7 +68,7 @@ export const EQUATIONS: Record<EquationId, Equation> = {
 export const DEFAULT_MODULE_ID = 'ckdepi2021cr' satisfies ModuleId;
 
 /** What a calculator screen shows. */
-export interface ModuleDefinition {
+interface ModuleDefinition {
   equationIds: readonly EquationId[];
   fields: readonly Field[];
   hasRaceToggle: boolean;

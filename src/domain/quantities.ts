@@ -9,7 +9,7 @@ export interface Band {
   /** The lowest rounded value in the band. */
   min: number;
   /** The stage whose color the band takes. */
-  tone: Stage;
+  colorStage: Stage;
 }
 
 /** What an equation estimates, and how its values are displayed and classified. */
@@ -30,12 +30,12 @@ export const EGFR: Quantity = {
   unit: 'mL/min/1.73m²',
   decimals: 0,
   bands: [
-    { id: 'G5', min: 0, tone: 'G5' },
-    { id: 'G4', min: 15, tone: 'G4' },
-    { id: 'G3b', min: 30, tone: 'G3b' },
-    { id: 'G3a', min: 45, tone: 'G3a' },
-    { id: 'G2', min: 60, tone: 'G2' },
-    { id: 'G1', min: 90, tone: 'G1' },
+    { id: 'G5', min: 0, colorStage: 'G5' },
+    { id: 'G4', min: 15, colorStage: 'G4' },
+    { id: 'G3b', min: 30, colorStage: 'G3b' },
+    { id: 'G3a', min: 45, colorStage: 'G3a' },
+    { id: 'G2', min: 60, colorStage: 'G2' },
+    { id: 'G1', min: 90, colorStage: 'G1' },
   ],
   gaugeMax: 120,
   plausibleMax: 150,
@@ -48,10 +48,10 @@ export const BMI: Quantity = {
   unit: 'kg/m²',
   decimals: 1,
   bands: [
-    { id: 'underweight', min: 0, tone: 'G3a' },
-    { id: 'normal', min: 18.5, tone: 'G1' },
-    { id: 'overweight', min: 25, tone: 'G3a' },
-    { id: 'obese', min: 30, tone: 'G3b' },
+    { id: 'underweight', min: 0, colorStage: 'G3a' },
+    { id: 'normal', min: 18.5, colorStage: 'G1' },
+    { id: 'overweight', min: 25, colorStage: 'G3a' },
+    { id: 'obese', min: 30, colorStage: 'G3b' },
   ],
   gaugeMax: 40,
   plausibleMax: Infinity,

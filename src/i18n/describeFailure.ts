@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { isAgeOutOfRange } from '@/domain/followUp/measurements';
 import { RefusalError, type Refusal } from '@/domain/followUp/refusal';
 import {
   AGE_RANGE,
@@ -8,12 +9,13 @@ import {
   MAX_MEASUREMENTS,
   MAX_MEASUREMENTS_PER_INDIVIDUAL,
 } from '@/domain/limits';
+import type { LocalDate } from '@/domain/types';
 
 import { useFormatter, type Formatter } from './formatter';
 
 export type Operation = 'write' | 'delete' | 'export' | 'read' | 'restore';
 
-export function describeRefusal(refusal: Refusal, t: TFunction, { formatDate }: Formatter): string {
+function describeRefusal(refusal: Refusal, t: TFunction, { formatDate }: Formatter): string {
   switch (refusal.reason) {
     case 'ageOutOfRange': {
       const { label, ageYears, date } = refusal;
@@ -48,4 +50,16 @@ export function useDescribeFailure(): (error: unknown, operation: Operation) => 
     error instanceof RefusalError
       ? describeRefusal(error.refusal, t, formatter)
       : t(`failures.${operation}`);
+}
+
+/** Explains why an age derived from a birth year cannot be saved. Null for an age that can. */
+export function useAgeRefusalText(
+  ageYears: number | null,
+  date: LocalDate,
+  label: string | undefined,
+): string | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  if (label === undefined || !isAgeOutOfRange(ageYears)) return null;
+  return describeRefusal({ reason: 'ageOutOfRange', ageYears, date, label }, t, formatter);
 }

@@ -1,4 +1,4 @@
-export type Enqueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
+type Enqueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 /** Runs tasks one at a time, in order. A rejected task does not block the next one. */
 export function createSerialQueue(): Enqueue {

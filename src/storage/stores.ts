@@ -7,7 +7,7 @@ import { createFollowUpStore, type FollowUpState } from './followUpStore';
 import type { Settings } from './settingsSchema';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 
-export interface Stores {
+interface Stores {
   settings: StoreApi<SettingsState>;
   followUp: StoreApi<FollowUpState>;
 }

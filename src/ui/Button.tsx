@@ -23,6 +23,7 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   isSmall?: boolean;
   isDisabled?: boolean;
+  maxFontScale?: number;
   className?: string;
 }
 
@@ -34,13 +35,14 @@ export function Button({
   variant = 'primary',
   isSmall = false,
   isDisabled = false,
+  maxFontScale,
   className,
 }: ButtonProps): ReactElement {
   const { backgroundClass, color } = VARIANTS[variant];
   return (
     <Touchable label={label} onPress={onPress} disabled={isDisabled} className={className}>
       <View
-        className={`grow flex-row items-center justify-center gap-2 rounded-full py-2 ${backgroundClass} ${isSmall ? 'min-h-touch-target px-4' : 'min-h-button px-5'}`}
+        className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${backgroundClass} ${isSmall ? 'min-h-touch-target px-4' : 'min-h-button px-5'}`}
         style={{ opacity: isDisabled ? 0.45 : 1 }}
       >
         {icon && <Icon icon={icon} color={color} />}
@@ -49,6 +51,7 @@ export function Button({
             size={isSmall ? 'body' : 'rowTitle'}
             font="semibold"
             color={color}
+            maxFontSizeMultiplier={maxFontScale}
             className="shrink text-center"
           >
             {text}

@@ -34,7 +34,16 @@ export function DeletableRow({
   const swipeable = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
 
-  useEffect(() => swipeable.current?.reset(), [itemId]);
+  // When a revealed row is recycled, `reset` snaps it shut. Only `close` disables the library's
+  // tap-to-close gesture, which would otherwise cancel every press on the next item.
+  useEffect(() => {
+    if (!isRevealed) return;
+    const methods = swipeable.current;
+    return () => {
+      methods?.reset();
+      methods?.close();
+    };
+  }, [isRevealed]);
 
   function handleDelete(): void {
     swipeable.current?.close();

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const FEEDBACK_CLASSES = {
-  scale: 'active:opacity-80 motion-safe:active:scale-press',
+  scale: 'active:opacity-80 active:scale-press',
   opacity: 'active:opacity-60',
 };
 
-export interface TouchableProps extends Omit<PressableProps, 'aria-label' | 'children' | 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'aria-label' | 'children' | 'style'> {
   label: string;
   feedback?: keyof typeof FEEDBACK_CLASSES;
   style?: StyleProp<ViewStyle>;
@@ -20,11 +21,12 @@ export function Touchable({
   className = '',
   ...props
 }: TouchableProps): ReactElement {
+  const prefersReducedMotion = useReducedMotion();
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className={`min-h-touch-target min-w-touch-target ${FEEDBACK_CLASSES[feedback]} ${className}`}
+      className={`min-h-touch-target min-w-touch-target ${FEEDBACK_CLASSES[prefersReducedMotion ? 'opacity' : feedback]} ${className}`}
       {...props}
     />
   );

@@ -8,8 +8,9 @@ import {
   selectRadio,
   typeIntoFocusedInput,
   typeText,
-  waitForTypingPause,
+  waitForDebounce,
 } from '../support/actions';
+import { setWindowMetrics } from '../support/device';
 import { getFocusedLabel } from '../support/fakeKeyboard';
 import {
   getButton,
@@ -177,7 +178,7 @@ describe('error timing', () => {
   it('shows a range error after a typing pause, without blur', async () => {
     await renderCalculator();
     typeText('Age', '15');
-    await waitForTypingPause();
+    await waitForDebounce();
     expect(queryAlert('Enter an age from 18 to 120.')).toBeOnTheScreen();
   });
 
@@ -212,6 +213,12 @@ describe('keyboard', () => {
     typeText('Serum creatinine', '1.0');
     expect(getResultText()).toMatch(/^69 .*Stage G2 Mildly decreased$/);
     expect(isInsideScrollView(screen.getByTestId('result'))).toBe(false);
+  });
+
+  it('lets the result scroll when large text would hide the field on a small phone', async () => {
+    setWindowMetrics(320, 568, 2);
+    await renderCalculator();
+    expect(isInsideScrollView(screen.getByTestId('result'))).toBe(true);
   });
 
   it('keeps the four values of Calculate all outside the scrolling form', async () => {

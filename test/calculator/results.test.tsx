@@ -6,7 +6,7 @@ import {
   pressButton,
   pressElement,
   toggleSwitch,
-  waitForTypingPause,
+  waitForDebounce,
   type FormValues,
 } from '../support/actions';
 import { setWindowMetrics } from '../support/device';
@@ -211,7 +211,7 @@ describe('accessibility', () => {
   it('announces the value, unit and stage once typing pauses', async () => {
     await renderCalculator();
     fillForm({ ...FEMALE_50, creatinine: '1.0' });
-    await waitForTypingPause();
+    await waitForDebounce();
     expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
       [expect.stringMatching(/69\smL\/min\/1\.73\sm² · Stage G2/)],
     ]);

@@ -8,7 +8,7 @@ import {
   pressButtonTwice,
   toggleSwitch,
   typeText,
-  waitForTypingPause,
+  waitForDebounce,
   type FormValues,
 } from '../support/actions';
 import { CAPTURED_FILE, type FakeFileExport } from '../support/fakeFileExport';
@@ -124,7 +124,7 @@ it('deletes temporary files at launch', async () => {
 describe('analytics', () => {
   async function calculateSaveAndShare(): Promise<void> {
     fillForm(FEMALE_50);
-    await waitForTypingPause();
+    await waitForDebounce();
     await pressButton('Save to individual');
     fillForm({ label: 'Patient A' });
     await pressButton('Save');
@@ -148,7 +148,7 @@ describe('analytics', () => {
       typeText('Serum creatinine', text);
       await advanceTime(300);
     }
-    await waitForTypingPause();
+    await waitForDebounce();
     expect(analytics.events).toHaveLength(1);
   });
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getHistoryKey } from '@/storage/historyRepository';
 
-import { fillForm, pressButton, pressDialogButton, waitForTypingPause } from '../support/actions';
+import { fillForm, pressButton, pressDialogButton, waitForDebounce } from '../support/actions';
 import { getSharedTextFile } from '../support/fakeFileExport';
 import { getIndividualRows, queryAlert, queryButton, queryHeading } from '../support/queries';
 import { renderApp, restartApp, type FakeServices } from '../support/renderApp';
@@ -104,7 +104,7 @@ describe('unreadable settings', () => {
     await pressButton('I understand');
     await pressButton('BMI');
     fillForm({ weight: '70', height: '175' });
-    await waitForTypingPause();
+    await waitForDebounce();
     expect(services.analytics.events).toEqual([]);
   });
 

@@ -132,18 +132,18 @@ describe('reading points', () => {
   });
 
   it('has a text summary', () => {
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       /CKD-EPI 2021 Cr .* 3 measurements, from 60 on 1 Jan 2024 to 50 on 1 Jan 2026/,
     );
   });
 
   it('lets a screen reader step to the previous point', () => {
     adjustGraph('decrement');
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^55\s.*1 Jan 2025$/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^55\s.*1 Jan 2025$/ });
   });
 
   it('stops a screen reader at the last point', () => {
     adjustGraph('increment');
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^50\s.*1 Jan 2026$/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^50\s.*1 Jan 2026$/ });
   });
 });

@@ -13,7 +13,7 @@ import {
   selectRadio,
   toggleSwitch,
   typeText,
-  waitForTypingPause,
+  waitForDebounce,
 } from '../support/actions';
 import { setDeviceLanguage } from '../support/device';
 import { getRadio, getResultValue, getSwitch, queryButton, queryHeading } from '../support/queries';
@@ -138,7 +138,7 @@ describe('language', () => {
   it('explains mg/L in the French unit hint', async () => {
     await renderCalculator('ckdepi2021cr', { settings: { language: 'fr' } });
     typeText('Créatinine sérique', '12');
-    await waitForTypingPause();
+    await waitForDebounce();
     expect(screen.getByText(/mg\/L.*10/)).toBeOnTheScreen();
   });
 

@@ -7,7 +7,7 @@ import { reportLayouts } from './layout';
 import { getButton, getInput, getRadio, getSwitch, type Element, type Name } from './queries';
 
 /** Longer than the pause after which the calculator validates, announces and counts a result. */
-const TYPING_PAUSE_MS = 1000;
+const DEBOUNCE_MS = 1000;
 /** Together these outlast a sheet's animation, and stay below the typing pause. */
 const TRANSITION_STEP_MS = 100;
 const TRANSITION_STEP_COUNT = 5;
@@ -24,8 +24,8 @@ export async function waitForTransitions(): Promise<void> {
   }
 }
 
-export function waitForTypingPause(): Promise<void> {
-  return advanceTime(TYPING_PAUSE_MS);
+export function waitForDebounce(): Promise<void> {
+  return advanceTime(DEBOUNCE_MS);
 }
 
 export async function pressElement(element: Element): Promise<void> {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
+import { State, type GestureType } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { waitForTransitions } from './actions';
@@ -10,16 +10,23 @@ interface Position {
   y: number;
 }
 
-function findPanAncestor(element: Element | null): Element {
-  if (!element) throw new Error('No ancestor of the row has a pan gesture.');
-  const isPanDetector = element.props.gesture?.handlerName === 'PanGestureHandler';
-  return isPanDetector ? element : findPanAncestor(element.parent);
+function findRowGesture(element: Element | null, handlerName: string): GestureType {
+  if (!element) throw new Error(`No ancestor of the row has a ${handlerName}.`);
+  const { gesture } = element.props;
+  return gesture?.handlerName === handlerName
+    ? gesture
+    : findRowGesture(element.parent, handlerName);
+}
+
+/** While enabled, the tap-to-close gesture cancels a press on the row. */
+export function isTapToCloseEnabled(name: Name): boolean {
+  return findRowGesture(getButton(name), 'TapGestureHandler').config.enabled === true;
 }
 
 export async function swipeRowLeft(name: Name): Promise<void> {
   const drag = { translationX: -300, velocityX: -500 };
   act(() =>
-    fireGestureHandler(findPanAncestor(getButton(name)).props.gesture, [
+    fireGestureHandler(findRowGesture(getButton(name), 'PanGestureHandler'), [
       { state: State.BEGAN },
       { state: State.ACTIVE, ...drag },
       drag,
@@ -52,5 +59,5 @@ export function dragGraph(start: Position, end: Position): void {
 
 /** A screen reader's swipe up or down on the graph. */
 export function adjustGraph(actionName: 'increment' | 'decrement'): void {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }

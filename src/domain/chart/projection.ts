@@ -7,7 +7,7 @@ export interface Position {
   y: number;
 }
 
-export type Scale<Value> = (value: Value) => number;
+type Scale<Value> = (value: Value) => number;
 
 /** Maps `domain` linearly onto `start`..`end`. A domain of zero width maps to the midpoint. */
 export function createScale(domain: Range, start: number, end: number): Scale<number> {

@@ -5,7 +5,7 @@ import type { LocalDate } from '../types';
 
 export type TickUnit = 'year' | 'month' | 'day';
 
-export interface TimeTicks {
+interface TimeTicks {
   unit: TickUnit;
   dates: LocalDate[];
 }

@@ -38,7 +38,7 @@ function createRoundTicks({ min, max }: Range): number[] {
 function createStageBands(range: Range): StageBand[] {
   return EGFR.bands
     .map((band, index) => ({
-      stage: band.tone,
+      stage: band.colorStage,
       min: Math.max(band.min - ROUNDING_OFFSET, range.min),
       max: Math.min((EGFR.bands[index + 1]?.min ?? Infinity) - ROUNDING_OFFSET, range.max),
     }))

@@ -6,7 +6,7 @@ import { RefusalError } from './refusal';
 
 export type MeasurementDraft = Pick<Measurement, 'date' | 'module' | 'inputs'>;
 
-/** The only place that derives age and sex. The derived age can be outside `AGE_RANGE`. */
+/** The only function that derives age and sex. The derived age can be outside `AGE_RANGE`. */
 export function resolveMeasurementInputs(
   individual: Pick<IndividualDetails, 'sex' | 'birthYear'>,
   date: LocalDate,

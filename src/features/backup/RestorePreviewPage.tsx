@@ -22,8 +22,8 @@ interface RestorePreviewPageProps extends RestorePreview {
 
 export function RestorePreviewPage({
   backup,
-  keepingPlan,
-  replacingPlan,
+  planWithoutReplacement,
+  planWithReplacement,
   onRestore,
 }: RestorePreviewPageProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function RestorePreviewPage({
   const closeSheet = useCloseSheet();
   const requestConfirmation = useRequestConfirmation();
   const [shouldReplaceUnreadable, setShouldReplaceUnreadable] = useState(false);
-  const plan = shouldReplaceUnreadable ? replacingPlan : keepingPlan;
+  const plan = shouldReplaceUnreadable ? planWithReplacement : planWithoutReplacement;
   const hasChanges = plan.changedHistories.length > 0;
 
   async function toggleReplacement(): Promise<void> {

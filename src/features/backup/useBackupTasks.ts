@@ -12,13 +12,13 @@ import { useStores } from '@/storage/stores';
 import { playSaveHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/overlay/Toast';
 
-export type BackupOperation = Extract<Operation, 'export' | 'read' | 'restore'>;
+type BackupOperation = Extract<Operation, 'export' | 'read' | 'restore'>;
 
 export interface RestorePreview {
   backup: IndividualHistory[];
   /** What a restore adds when unreadable values are kept, and when they are replaced. */
-  keepingPlan: RestorePlan;
-  replacingPlan: RestorePlan;
+  planWithoutReplacement: RestorePlan;
+  planWithReplacement: RestorePlan;
 }
 
 interface BackupTasks {
@@ -70,14 +70,14 @@ export function useBackupTasks(): BackupTasks {
     if (!file) return;
     assertBackupSize(file.sizeBytes);
     const backup = await parseBackup(await file.readText(), onProgress);
-    const keepingPlan = await planRestore(store.getState(), backup, {
+    const planWithoutReplacement = await planRestore(store.getState(), backup, {
       shouldReplaceUnreadable: false,
     });
-    const replacingPlan =
-      keepingPlan.unreadableMatchCount > 0
+    const planWithReplacement =
+      planWithoutReplacement.unreadableMatchCount > 0
         ? await planRestore(store.getState(), backup, { shouldReplaceUnreadable: true })
-        : keepingPlan;
-    setPreview({ backup, keepingPlan, replacingPlan });
+        : planWithoutReplacement;
+    setPreview({ backup, planWithoutReplacement, planWithReplacement });
   }
 
   return {

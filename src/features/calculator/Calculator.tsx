@@ -34,7 +34,7 @@ import { ChangeEquationButton } from './ChangeEquationButton';
 import type { CalculatorFormHandle } from './form/CalculatorForm';
 import { ResultImage } from './result/ResultImage';
 import { getResultsKey } from './result/useAnnounceResults';
-import { useAfterTypingPause } from './useAfterTypingPause';
+import { useDebouncedEffect } from './useDebouncedEffect';
 
 /** Below this window width, Share shows only its icon. */
 const MIN_SHARE_TEXT_WIDTH = 385;
@@ -72,7 +72,7 @@ export function Calculator({ moduleId, history }: CalculatorProps): ReactElement
     isAgePrefilled: form.texts.age === prefilledAgeText,
   };
 
-  useAfterTypingPause(getResultsKey(evaluation.results), () =>
+  useDebouncedEffect(getResultsKey(evaluation.results), () =>
     trackEvent('calc_done', { module: moduleId }),
   );
 
@@ -98,7 +98,7 @@ export function Calculator({ moduleId, history }: CalculatorProps): ReactElement
   }
 
   const footer = (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row items-center gap-2.5">
       <Button
         label={t('calculator.saveToIndividual')}
         icon={BookmarkPlus}

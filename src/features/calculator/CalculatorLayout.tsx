@@ -23,7 +23,7 @@ import { BodySummary } from './result/BodySummary';
 import { ResultPanel } from './result/ResultPanel';
 import { useAnnounceResults } from './result/useAnnounceResults';
 import { useResultLayout } from './result/useResultLayout';
-import { useAfterTypingPause } from './useAfterTypingPause';
+import { useDebouncedEffect } from './useDebouncedEffect';
 
 interface CalculatorLayoutProps {
   moduleId: ModuleId;
@@ -57,7 +57,7 @@ export function CalculatorLayout({
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const [typingField, setTypingField] = useState<NumericField | null>(null);
 
-  useAfterTypingPause(typingField && evaluation, () => setTypingField(null));
+  useDebouncedEffect(typingField && evaluation, () => setTypingField(null));
   useAnnounceResults(evaluation.results);
 
   // "5" on the way to "50" is not an error yet. The result is withdrawn at once all the same.

@@ -3,15 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isAgeOutOfRange } from '@/domain/followUp/measurements';
 import type { Individual, IndividualHistory, Measurement } from '@/domain/types';
 import { AgeSuggestion } from '@/features/followUp/AgeSuggestion';
 import { HistoryLoader } from '@/features/followUp/HistoryLoader';
 import { useDeletion } from '@/features/followUp/useDeletion';
 import { useDiscardGuard } from '@/features/followUp/useDiscardGuard';
 import { useSubmit } from '@/features/followUp/useSubmit';
-import { describeRefusal } from '@/i18n/describeFailure';
-import { joinFacts, useFormatter } from '@/i18n/formatter';
+import { useAgeRefusalText } from '@/i18n/describeFailure';
+import { joinFacts } from '@/i18n/formatter';
 import { useFollowUpStore } from '@/storage/stores';
 import { Button, IconButton } from '@/ui/Button';
 import { DateSheetField } from '@/ui/calendar/DateSheetField';
@@ -31,7 +30,6 @@ function MeasurementEditor({
   measurement: Measurement;
 }): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const putMeasurement = useFollowUpStore((state) => state.putMeasurement);
   const { deleteMeasurementWithUndo } = useDeletion();
   const { submit, failureText } = useSubmit();
@@ -48,13 +46,7 @@ function MeasurementEditor({
   } = useMeasurementForm(individual, measurement);
   const disableDiscardGuard = useDiscardGuard(hasChanges);
   const isAgeLocked = derivedAge !== null;
-  const ageRefusalText = isAgeOutOfRange(derivedAge)
-    ? describeRefusal(
-        { reason: 'ageOutOfRange', ageYears: derivedAge, date, label: individual.label },
-        t,
-        formatter,
-      )
-    : null;
+  const ageRefusalText = useAgeRefusalText(derivedAge, date, individual.label);
   const errorText = ageRefusalText ?? failureText;
 
   function leaveScreen(): void {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestConfirmation } from '@/ui/overlay/ConfirmDialog';
 
-/** Asks before an edited form is left. The returned function turns the question off after a save. */
+/** Asks before an edited form is left. The returned function disables the guard after a save. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -36,7 +36,8 @@ function Navigator({ isDisclaimerAccepted }: { isDisclaimerAccepted: boolean }):
   );
   return (
     <NavigationThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false, animation }}>
+      {/* The back swipe starts at the edge only, so that it does not compete with the graph's drag. */}
+      <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
         <Stack.Protected guard={isDisclaimerAccepted}>
           {PROTECTED_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} />

@@ -6,7 +6,7 @@ import { GoogleBanner } from './admob/GoogleBanner';
 import { createRewardedAds } from './admob/rewardedAds';
 
 /** The ad units of the current platform. A missing or empty id selects Google's test unit. */
-export interface AdUnitIds {
+interface AdUnitIds {
   banner?: string;
   rewarded?: string;
 }

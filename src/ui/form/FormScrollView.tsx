@@ -2,7 +2,7 @@ import { createContext, useCallback, useRef, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-/** Leaves room for an error message below the field. */
+/** The height reserved for an error message below the field. */
 const REVEAL_MARGIN = 48;
 const SCROLL_VIEW_STYLE = { flexGrow: 1, flexShrink: 1 };
 const CONTENT_STYLE = { flexGrow: 1 };

@@ -6,6 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Button, IconButton } from '../Button';
+import { CONSTRAINED_FONT_SCALE } from '../Text';
 
 /** The number pad has no return key, so this bar moves between fields and closes the keyboard. */
 export function KeyboardToolbar(): ReactElement {
@@ -25,7 +26,13 @@ export function KeyboardToolbar(): ReactElement {
         onPress={() => KeyboardController.setFocusTo('next')}
       />
       <View className="flex-1" />
-      <Button label={t('common.done')} variant="plain" isSmall onPress={Keyboard.dismiss} />
+      <Button
+        label={t('common.done')}
+        variant="plain"
+        maxFontScale={CONSTRAINED_FONT_SCALE}
+        isSmall
+        onPress={Keyboard.dismiss}
+      />
     </View>
   );
 }

@@ -79,8 +79,7 @@ export function TextField({
             paddingRight: unit || trailing ? 2 : 14,
             paddingVertical: multiline ? 12 : 0,
             textAlignVertical: multiline ? 'top' : 'center',
-            outlineStyle: 'solid',
-            outlineWidth: 0,
+
             color: readOnly ? colors.textMuted : colors.text,
             fontSize,
             fontFamily,

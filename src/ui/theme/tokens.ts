@@ -121,7 +121,7 @@ export const FONT_SIZES = {
 
 export const RADII = { chip: 10, input: 14, card: 20, resultCard: 24, sheet: 28 } as const;
 
-export const SPACING = { screenMargin: 18, cardGap: 14, cardPadding: 16, sectionGap: 24 } as const;
+export const SPACING = { screenMargin: 18, cardGap: 14, cardPadding: 16 } as const;
 
 export const SIZES = {
   input: 52,

@@ -6,7 +6,7 @@ export interface Reference {
   url?: string;
 }
 
-export interface EquationInfo {
+interface EquationInfo {
   /** Display lines. `^[…]` is an exponent, and `{{name}}` is a key of `info.formula`. */
   formula: string[];
   /** Constants that depend on sex. */

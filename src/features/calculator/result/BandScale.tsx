@@ -35,7 +35,7 @@ export function BandScale({
               <View
                 className="h-2 rounded-full"
                 style={{
-                  backgroundColor: getStageColors(band.tone).fill,
+                  backgroundColor: getStageColors(band.colorStage).fill,
                   opacity: isActive ? 1 : 0.32,
                 }}
               />

@@ -37,7 +37,7 @@ export function ResultCard({ equationId, evaluation, density }: ResultCardProps)
   const [result] = evaluation.results;
   const band = result && findBand(quantity, result.value);
   const bandColors = band
-    ? getStageColors(band.tone)
+    ? getStageColors(band.colorStage)
     : { fill: colors.textMuted, text: colors.text };
   const description = result && describeResult(result, t, formatter);
   const valueText = result ? formatter.formatResult(result) : NO_VALUE;

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Result } from '@/domain/types';
 import { joinFacts, useFormatter } from '@/i18n/formatter';
 
-import { useAfterTypingPause } from '../useAfterTypingPause';
+import { useDebouncedEffect } from '../useDebouncedEffect';
 import { describeResult } from './describeResult';
 
 /** Changes exactly when a result does. Null without results. */
@@ -16,7 +16,7 @@ export function useAnnounceResults(results: Result[]): void {
   const { t } = useTranslation();
   const formatter = useFormatter();
 
-  useAfterTypingPause(getResultsKey(results), () => {
+  useDebouncedEffect(getResultsKey(results), () => {
     const sentences = results.map((result) => {
       const { title, detail, caution } = describeResult(result, t, formatter);
       return joinFacts(

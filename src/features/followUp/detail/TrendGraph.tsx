@@ -15,7 +15,6 @@ import { GraphTooltip } from './GraphTooltip';
 /** A horizontal drag moves the selection; a vertical one is left to the list. */
 const DRAG_THRESHOLD: [number, number] = [-6, 6];
 const SCROLL_THRESHOLD: [number, number] = [-12, 12];
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A tap or drag shows a point's value and date. Screen readers step through the points. */
 export function TrendGraph({ series, width }: { series: Series; width: number }): ReactElement {
@@ -66,17 +65,21 @@ export function TrendGraph({ series, width }: { series: Series; width: number })
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS does not map `role="slider"` to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuemin={0}
         aria-valuemax={points.length - 1}
         aria-valuenow={currentIndex}
         aria-valuetext={pointText}
-        accessibilityActions={ADJUST_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t('trend.nextPoint') },
+          { name: 'decrement', label: t('trend.previousPoint') },
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           moveSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
         }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { filterByLabel } from '@/domain/followUp/search';
 import { UnreadableIndividualsNotice } from '@/features/unreadable/UnreadableIndividualsNotice';
 import { useFollowUpStore } from '@/storage/stores';
 import { Button } from '@/ui/Button';
@@ -19,7 +18,7 @@ import { VirtualList } from '@/ui/VirtualList';
 import { FollowUpLoader } from '../FollowUpLoader';
 import { NoMatchState } from '../NoMatchState';
 import { useDeletion } from '../useDeletion';
-import { useSortedHistories } from '../useSortedHistories';
+import { useHistorySearch } from '../useHistorySearch';
 import { IndividualRow } from './IndividualRow';
 
 function openAddForm(): void {
@@ -28,10 +27,8 @@ function openAddForm(): void {
 
 function SearchableList(): ReactElement {
   const { t } = useTranslation();
-  const histories = useSortedHistories();
   const { confirmAndDeleteIndividual } = useDeletion();
-  const [query, setQuery] = useState('');
-  const matches = useMemo(() => filterByLabel(histories, query), [histories, query]);
+  const { query, setQuery, matches } = useHistorySearch();
   return (
     <>
       <View className="px-screen-margin pb-1">

@@ -1,15 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { filterByLabel } from '@/domain/followUp/search';
 import { SearchField } from '@/ui/form/SearchField';
 import { Divider } from '@/ui/ListGroup';
 import { SheetHeader } from '@/ui/overlay/SheetPage';
 import { VirtualList } from '@/ui/VirtualList';
 
 import { NoMatchState } from '../NoMatchState';
-import { useSortedHistories } from '../useSortedHistories';
+import { useHistorySearch } from '../useHistorySearch';
 import { IndividualOption, type SelectionProps } from './IndividualOption';
 
 export function IndividualSearchPage({
@@ -17,9 +16,7 @@ export function IndividualSearchPage({
   ...selectionProps
 }: SelectionProps & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
-  const histories = useSortedHistories();
-  const [query, setQuery] = useState('');
-  const matches = useMemo(() => filterByLabel(histories, query), [histories, query]);
+  const { query, setQuery, matches } = useHistorySearch();
   return (
     <>
       <SheetHeader title={t('save.chooseIndividual')} onBack={onBack} />

@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { isAgeOutOfRange, resolveMeasurementInputs } from '@/domain/followUp/measurements';
+import { resolveMeasurementInputs } from '@/domain/followUp/measurements';
 import type { LocalDate } from '@/domain/types';
 import { useTrackEvent } from '@/features/analytics/useTrackEvent';
-import { describeRefusal } from '@/i18n/describeFailure';
+import { useAgeRefusalText } from '@/i18n/describeFailure';
 import { describeAgeError } from '@/i18n/describeFieldError';
-import { useFormatter } from '@/i18n/formatter';
 import { useFollowUpStore } from '@/storage/stores';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/form/DateField';
@@ -69,13 +68,12 @@ export function SaveFormPage({
   onSaved,
 }: SaveFormPageProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const closeSheet = useCloseSheet();
   const trackEvent = useTrackEvent();
   const addMeasurement = useFollowUpStore((state) => state.addMeasurement);
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasLargeText = useHasLargeText();
-  // Where there is room, the preview stays beside Save, so that it is seen before confirming.
+  // When the height allows, the preview stays beside Save, so that it is seen before confirming.
   const isPreviewPinned = !isKeyboardVisible && !hasLargeText;
   const { submit, failureText } = useSubmit();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
@@ -84,15 +82,7 @@ export function SaveFormPage({
   const resolvedInputs = recipient
     ? resolveMeasurementInputs(recipient.details, date, inputs)
     : inputs;
-  const { ageYears } = resolvedInputs;
-  const ageRefusalText =
-    recipient && isAgeOutOfRange(ageYears)
-      ? describeRefusal(
-          { reason: 'ageOutOfRange', ageYears, date, label: recipient.details.label },
-          t,
-          formatter,
-        )
-      : null;
+  const ageRefusalText = useAgeRefusalText(resolvedInputs.ageYears, date, recipient?.details.label);
   const isAgeValid = ageRefusalText === null && !ageField?.error;
   const errorText = ageRefusalText ?? failureText;
 
