@@ -69,6 +69,7 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_ADSERVICES_TOPICS',
     ],
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],

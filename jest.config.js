@@ -23,7 +23,6 @@ const unitProject = {
     ...ALIASES,
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest/async-storage-mock',
-    '^expo-crypto$': 'node:crypto',
   },
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
 };
@@ -36,7 +35,14 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The preset's caller, with the React Compiler that app.config.ts turns on for Metro.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.ts',

@@ -5,7 +5,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import productionConfig from '../app.config';
 
-const { name, slug, scheme, version, orientation, userInterfaceStyle, ios } = productionConfig;
+const { name, slug, scheme, version, orientation, userInterfaceStyle, experiments, ios } =
+  productionConfig;
 
 /** Runs in Expo Go and the browser, where config plugins and store settings have no effect. */
 const config: ExpoConfig = {
@@ -15,6 +16,7 @@ const config: ExpoConfig = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ['android', 'ios', 'web'],
   // No `icon`: the dev server cannot serve a manifest asset from outside this directory.
   ios: { supportsTablet: ios?.supportsTablet },

@@ -4,6 +4,8 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 /** By default FlashList keeps the first visible row in place, which hides a row added above it. */
 const NO_POSITION_ANCHORING = { disabled: true };
+/** The default of 2 takes several render and layout passes to fill the first screen. */
+const FIRST_SCREEN_IN_ONE_BATCH = { initialDrawBatchSize: 10 };
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** The list returns to the top when this changes. */
@@ -22,6 +24,7 @@ export function VirtualList<Item>({
       ref={list}
       renderScrollComponent={ScrollView}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+      overrideProps={FIRST_SCREEN_IN_ONE_BATCH}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
