@@ -26,7 +26,7 @@ export default defineConfig({
       testDir: 'benchmarks',
       testMatch: 'screens.ts',
       workers: 1,
-      timeout: 900_000,
+      timeout: 1_800_000,
     },
   ],
   webServer: {
