@@ -6,7 +6,7 @@ import { SHADOWS } from './theme/tokens';
 
 const STRIPE_WIDTH = 4;
 
-interface CardProps extends ViewProps {
+interface CardProps extends Omit<ViewProps, 'style'> {
   stripeColor?: string;
   isLarge?: boolean;
 }
@@ -15,22 +15,18 @@ export function Card({
   stripeColor,
   isLarge = false,
   className = '',
-  style,
   ...props
 }: CardProps): ReactElement {
   const { scheme } = useTheme();
+  const stripeStyle = stripeColor && {
+    borderLeftWidth: STRIPE_WIDTH,
+    borderLeftColor: stripeColor,
+  };
   return (
     <View
       {...props}
       className={`border border-card-border bg-surface ${isLarge ? 'rounded-result-card' : 'rounded-card'} ${className}`}
-      style={[
-        scheme === 'light' && { boxShadow: SHADOWS.medium },
-        stripeColor !== undefined && {
-          borderLeftWidth: STRIPE_WIDTH,
-          borderLeftColor: stripeColor,
-        },
-        style,
-      ]}
+      style={{ boxShadow: scheme === 'light' ? SHADOWS.medium : undefined, ...stripeStyle }}
     />
   );
 }

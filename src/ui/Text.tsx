@@ -19,6 +19,8 @@ interface TextProps extends NativeTextProps {
   size?: TextSize;
   font?: Font;
   color?: ColorName;
+  /** Not an array: NativeWind can append to one in place, and the React Compiler reuses it. */
+  style?: TextStyle;
 }
 
 export function getTextStyle(size: TextSize, font: Font): TextStyle {
@@ -41,6 +43,9 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <NativeText {...props} style={[getTextStyle(size, font), { color: colors[color] }, style]} />
+    <NativeText
+      {...props}
+      style={{ ...getTextStyle(size, font), color: colors[color], ...style }}
+    />
   );
 }
