@@ -90,3 +90,9 @@ describe('parseBackup', () => {
     });
   });
 });
+
+it('refuses a text above 64 MB before parsing it', async () => {
+  await expect(parseBackup(' '.repeat(64 * 1024 * 1024 + 1))).rejects.toMatchObject({
+    refusal: { reason: 'backupTooLarge' },
+  });
+});

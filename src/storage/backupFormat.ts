@@ -81,6 +81,8 @@ export async function parseBackup(
   text: string,
   onProgress?: ProgressListener,
 ): Promise<IndividualHistory[]> {
+  // Some file providers report no size. A text never has more characters than bytes.
+  assertBackupSize(text.length);
   const json = parseJson(text);
   const header = headerSchema.safeParse(json);
   if (!header.success) throw new RefusalError({ reason: 'notABackup' });
