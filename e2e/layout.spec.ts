@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { LANGUAGES } from '@/i18n/languages';
+
 import { SCENES, showScene } from './scenes';
 
 /** Runs in the page. Lists controls below 44 points, and text that is cut off or leaves the window. */
@@ -28,6 +30,13 @@ test.use({ viewport: { width: 320, height: 568 } });
 for (const scene of SCENES.filter(({ isMain }) => isMain)) {
   test(`${scene.name} fits the smallest window in German`, async ({ page }) => {
     await showScene(page, scene, 'de');
+    expect(await page.evaluate(findLayoutProblems)).toEqual([]);
+  });
+}
+
+for (const language of LANGUAGES) {
+  test(`the tab bar fits the smallest window in "${language}"`, async ({ page }) => {
+    await showScene(page, { name: 'follow-up', path: '/follow-up' }, language);
     expect(await page.evaluate(findLayoutProblems)).toEqual([]);
   });
 }

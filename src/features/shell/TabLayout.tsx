@@ -62,7 +62,8 @@ export function TabLayout(): ReactElement {
                 maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                className="pt-0.5"
+                // Extends into the tab's padding, which the Portuguese label needs at 320 points.
+                className="-mx-2 max-w-32 pt-0.5"
               >
                 {t(labelKey)}
               </Text>
